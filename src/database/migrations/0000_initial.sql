@@ -1,0 +1,23 @@
+CREATE TABLE `health_observation` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`stage` text NOT NULL,
+	`observed_at` integer NOT NULL,
+	`stage_start_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `settings` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`goal_min` integer NOT NULL,
+	`temp_unit` text NOT NULL,
+	`entitlement` text NOT NULL,
+	`entitlement_expires_at` integer,
+	`is_onboarded` integer NOT NULL,
+	`first_launch_at` integer NOT NULL,
+	`home_id` text,
+	`home_time_zone_id` text,
+	`night_light_device_id` text,
+	`is_hub_schedule_enabled` integer NOT NULL,
+	`is_bedside_clock_hidden` integer NOT NULL,
+	`is_bedtime_reminder_enabled` integer NOT NULL,
+	`is_night_ready_notification_enabled` integer NOT NULL
+);

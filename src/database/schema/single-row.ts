@@ -1,0 +1,2 @@
+/** The primary key of a table that holds one row. */
+export const SINGLE_ROW_ID = 1;
