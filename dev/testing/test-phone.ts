@@ -1,0 +1,43 @@
+import { randomUUID } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
+
+import { addDays, resolveLocalTime } from '../../src/domain/time/local-time';
+import type { Timestamp } from '../../src/domain/time/timestamp';
+import { SimulatedPhone } from '../fakes/simulated-phone';
+import { openSqlJsConnection } from '../fakes/sql-js-connection';
+import { createTimeZone } from '../fakes/time-zone';
+
+export const TEST_TIME_ZONE = createTimeZone('America/New_York');
+
+/** A Sunday. The test night's wake date is Monday 2027-01-11. */
+const TEST_EVENING_DATE = '2027-01-10';
+const EVENING_START_HOUR = 18;
+
+/**
+ * Returns the instant of `HH:mm` or `HH:mm:ss` in the test night, moved by `dayOffset` days.
+ * Times from 18:00 are on its evening; earlier times are on the next day.
+ */
+export function parseTime(time: string, dayOffset = 0): Timestamp {
+  const [hour = 0, minute = 0, second = 0] = time.split(':').map(Number);
+  const date = addDays(TEST_EVENING_DATE, dayOffset + (hour < EVENING_START_HOUR ? 1 : 0));
+  return resolveLocalTime(date, hour * 60 + minute, TEST_TIME_ZONE) + second * 1000;
+}
+
+export interface TestPhoneOptions {
+  startAt?: Timestamp;
+  timeZoneId?: string;
+}
+
+/** Creates a simulated phone in Node, with an empty database, at 22:00 of the test night. */
+export async function createTestPhone({
+  startAt = parseTime('22:00'),
+  timeZoneId,
+}: TestPhoneOptions = {}): Promise<SimulatedPhone> {
+  return new SimulatedPhone({
+    startAt,
+    timeZone: timeZoneId ? createTimeZone(timeZoneId) : TEST_TIME_ZONE,
+    waitForMacrotask: () => setImmediate(),
+    sqlConnection: await openSqlJsConnection(),
+    createId: randomUUID,
+  });
+}

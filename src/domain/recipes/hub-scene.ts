@@ -1,0 +1,12 @@
+import type { CharacteristicWrite } from '../devices/device';
+import type { Timestamp } from '../time/timestamp';
+
+/** A HomeKit scene with its one-time timer trigger. */
+export interface HubScene {
+  /** Unique among this app's scenes; letters and digits only, because it ends the scene's name. */
+  key: string;
+  /** A whole minute in the future. */
+  fireAt: Timestamp;
+  /** The hub runs these in no defined order and with no transition. */
+  writes: CharacteristicWrite[];
+}

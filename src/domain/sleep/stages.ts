@@ -1,0 +1,11 @@
+export const SLEEP_STAGES = ['awake', 'rem', 'core', 'deep'] as const;
+
+/** One of the four stages that the watch reports and the estimator predicts. */
+export type SleepStage = (typeof SLEEP_STAGES)[number];
+
+/** A stage of a recorded night. Older watches, naps and other apps write `asleepUnspecified`. */
+export type RecordedStage = SleepStage | 'asleepUnspecified';
+
+export function isAsleep(stage: RecordedStage): boolean {
+  return stage !== 'awake';
+}

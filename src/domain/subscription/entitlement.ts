@@ -1,0 +1,35 @@
+import type { Timestamp } from '../time/timestamp';
+
+export const ENTITLEMENTS = ['none', 'trial', 'active', 'expired'] as const;
+export type Entitlement = (typeof ENTITLEMENTS)[number];
+
+export type PaidFeature =
+  'recipes' | 'smartAlarm' | 'history' | 'scoreBreakdown' | 'weeklyReports' | 'widgets';
+
+export type FreeFeature = 'devices' | 'sounds' | 'lastNight' | 'sleepDebt' | 'dataExport';
+
+const FREE_FEATURES: ReadonlySet<PaidFeature | FreeFeature> = new Set<FreeFeature>([
+  'devices',
+  'sounds',
+  'lastNight',
+  'sleepDebt',
+  'dataExport',
+]);
+
+/** The one place that decides what an entitlement unlocks. */
+export function isFeatureUnlocked(
+  entitlement: Entitlement,
+  feature: PaidFeature | FreeFeature,
+): boolean {
+  return FREE_FEATURES.has(feature) || entitlement === 'trial' || entitlement === 'active';
+}
+
+/** Applies `expiresAt` to a cached entitlement. */
+export function getCurrentEntitlement(
+  entitlement: Entitlement,
+  expiresAt: Timestamp | null,
+  now: Timestamp,
+): Entitlement {
+  const hasExpired = entitlement !== 'none' && expiresAt !== null && now >= expiresAt;
+  return hasExpired ? 'expired' : entitlement;
+}

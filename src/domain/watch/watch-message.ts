@@ -1,0 +1,46 @@
+import type { HeartRateReading, MotionReading } from '../sleep/health-samples';
+import type { Timestamp } from '../time/timestamp';
+
+export const WATCH_PROTOCOL_VERSION = 1;
+
+interface Envelope {
+  version: typeof WATCH_PROTOCOL_VERSION;
+  /** Messages arrive late, twice and out of order. Copies of one message share this id. */
+  id: string;
+  sentAt: Timestamp;
+}
+
+export interface SignalsMessage extends Envelope {
+  type: 'signals';
+  heartRate: HeartRateReading[];
+  motion: MotionReading[];
+}
+
+export interface StatusMessage extends Envelope {
+  type: 'status';
+  batteryPercent: number | null;
+  isContinuousTracking: boolean;
+  /** The target of the alarm that the watch has scheduled its own session for. */
+  confirmedTargetAt: Timestamp | null;
+}
+
+export type WatchCommand =
+  'startNight' | 'endNight' | 'toggleNightLight' | 'stopAlarm' | 'snoozeAlarm';
+
+export interface CommandMessage extends Envelope {
+  type: 'command';
+  command: WatchCommand;
+  /**
+   * The alarm target that `stopAlarm` stopped or `endNight` skipped. It is the only field that the
+   * phone's Swift reads, to swap the system alarms while JavaScript is suspended.
+   */
+  dismissedTargetAt: Timestamp | null;
+}
+
+export interface AlarmRangMessage extends Envelope {
+  type: 'alarmRang';
+  targetAt: Timestamp;
+  reason: 'motion' | 'deadline' | 'phone';
+}
+
+export type WatchMessage = SignalsMessage | StatusMessage | CommandMessage | AlarmRangMessage;

@@ -1,0 +1,32 @@
+import type { AlarmScheduler } from './alarm-scheduler';
+import type { AppLifecycle } from './app-lifecycle';
+import type { Clock } from './clock';
+import type { ErrorReporter } from './error-reporter';
+import type { FileSharer } from './file-sharer';
+import type { HealthStore } from './health-store';
+import type { HomeClient } from './home-client';
+import type { HomeHub } from './home-hub';
+import type { Notifier } from './notifier';
+import type { PhoneSystem } from './phone-system';
+import type { SqlConnection } from './sql-connection';
+import type { WatchSession } from './watch-session';
+import type { WidgetHost } from './widget-host';
+
+/** Everything outside JavaScript. An entry point creates it and hands it to the app. */
+export interface Platform {
+  alarmScheduler: AlarmScheduler;
+  clock: Clock;
+  /** Returns a random lowercase UUID. */
+  createId: () => string;
+  errorReporter: ErrorReporter;
+  fileSharer: FileSharer;
+  healthStore: HealthStore;
+  homeClient: HomeClient;
+  homeHub: HomeHub;
+  lifecycle: AppLifecycle;
+  notifier: Notifier;
+  phoneSystem: PhoneSystem;
+  sqlConnection: SqlConnection;
+  watchSession: WatchSession;
+  widgetHost: WidgetHost;
+}

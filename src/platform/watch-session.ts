@@ -1,0 +1,30 @@
+import type { PlatformResult, Unsubscribe } from './platform-result';
+import type { Timestamp } from '../domain/time/timestamp';
+import type { WatchContext } from '../domain/watch/watch-context';
+
+export interface WatchConnection {
+  isPaired: boolean;
+  isAppInstalled: boolean;
+  /** Background refresh needs one of our complications on the active watch face. */
+  isComplicationEnabled: boolean;
+  isReachable: boolean;
+}
+
+export interface WatchInboxEntry {
+  /** Unique per delivery: two copies of one message are two entries. */
+  entryId: string;
+  receivedAt: Timestamp;
+  /** Unvalidated JSON text of a `WatchMessage`. */
+  json: string;
+}
+
+export interface WatchSession {
+  getConnection(): PlatformResult<WatchConnection>;
+  /** Returns the oldest stored entries, one page at a time, without removing them. */
+  readInbox(): PlatformResult<WatchInboxEntry[]>;
+  removeInboxEntries(entryIds: readonly string[]): PlatformResult;
+  updateContext(context: WatchContext): PlatformResult;
+  /** Rings the watch. Fails with `unreachable` unless the watch app is running and rang. */
+  sendHaptic(): PlatformResult;
+  subscribe(listener: (event: 'inboxChanged' | 'connectionChanged') => void): Unsubscribe;
+}
