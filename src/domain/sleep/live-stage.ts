@@ -50,6 +50,16 @@ export function getHealthObservation(
   };
 }
 
+/** At the same instant, an estimate does not replace a health sample. */
+export function isNewerObservation(
+  candidate: StageObservation,
+  current: StageObservation | null,
+): boolean {
+  if (!current || candidate.observedAt > current.observedAt) return true;
+  if (candidate.observedAt < current.observedAt) return false;
+  return candidate.source === 'health' || current.source === 'estimate';
+}
+
 export function isObservationFresh(observation: StageObservation, now: Timestamp): boolean {
   return now - observation.observedAt < OBSERVATION_TIMEOUT_MS;
 }

@@ -9,6 +9,7 @@ import {
 import type { SleepSample } from '../../domain/sleep/health-samples';
 import {
   getHealthObservation,
+  isNewerObservation,
   isObservationFresh,
   OBSERVATION_TIMEOUT_MS,
   type StageObservation,
@@ -72,9 +73,8 @@ export class StageTracker {
 
   /** Returns whether `observation` became the live stage. */
   private acceptObservation(observation: StageObservation): boolean {
-    if (!this.night) return false;
-    const latestAt = this.store.getState().observation?.observedAt ?? this.night.startAt;
-    if (observation.observedAt < latestAt) return false;
+    if (!this.night || observation.observedAt < this.night.startAt) return false;
+    if (!isNewerObservation(observation, this.store.getState().observation)) return false;
     if (!isObservationFresh(observation, this.dependencies.clock.now())) return false;
 
     this.store.setState({ observation });
