@@ -16,12 +16,16 @@ const FREE_FEATURES: ReadonlySet<PaidFeature | FreeFeature> = new Set<FreeFeatur
   'dataExport',
 ]);
 
-/** The one place that decides what an entitlement unlocks. */
+export function isSubscribed(entitlement: Entitlement): boolean {
+  return entitlement === 'trial' || entitlement === 'active';
+}
+
+/** The one function that decides what an entitlement unlocks. */
 export function isFeatureUnlocked(
   entitlement: Entitlement,
   feature: PaidFeature | FreeFeature,
 ): boolean {
-  return FREE_FEATURES.has(feature) || entitlement === 'trial' || entitlement === 'active';
+  return FREE_FEATURES.has(feature) || isSubscribed(entitlement);
 }
 
 /** Applies `expiresAt` to a cached entitlement. */

@@ -1,0 +1,19 @@
+import type { Entitlement } from './entitlement';
+import type { PlanId } from './plan';
+import type { Timestamp } from '../time/timestamp';
+
+export interface Subscription {
+  entitlement: Entitlement;
+  expiresAt: Timestamp | null;
+  /** For display only. `null` until the first verification after a launch. */
+  planId: PlanId | null;
+  /** For display only. `null` when the App Store has not reported it. */
+  willRenew: boolean | null;
+}
+
+export const NO_SUBSCRIPTION: Subscription = {
+  entitlement: 'none',
+  expiresAt: null,
+  planId: null,
+  willRenew: null,
+};
