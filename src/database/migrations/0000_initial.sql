@@ -21,3 +21,11 @@ CREATE TABLE `settings` (
 	`is_bedtime_reminder_enabled` integer NOT NULL,
 	`is_night_ready_notification_enabled` integer NOT NULL
 );
+--> statement-breakpoint
+CREATE TABLE `sound_session` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`sound` text NOT NULL,
+	`volume` real NOT NULL,
+	`timer_min` integer,
+	`started_at` integer
+);
