@@ -29,3 +29,19 @@ CREATE TABLE `sound_session` (
 	`timer_min` integer,
 	`started_at` integer
 );
+--> statement-breakpoint
+CREATE TABLE `watch_messages` (
+	`id` text PRIMARY KEY NOT NULL,
+	`type` text NOT NULL,
+	`sent_at` integer NOT NULL,
+	`received_at` integer NOT NULL,
+	`content` text
+);
+--> statement-breakpoint
+CREATE INDEX `watch_messages_sent_at` ON `watch_messages` (`sent_at`);--> statement-breakpoint
+CREATE TABLE `watch_signals` (
+	`at` integer NOT NULL,
+	`type` text NOT NULL,
+	`value` real NOT NULL,
+	PRIMARY KEY(`at`, `type`)
+);
