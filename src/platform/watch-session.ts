@@ -20,9 +20,10 @@ export interface WatchInboxEntry {
 
 export interface WatchSession {
   getConnection(): PlatformResult<WatchConnection>;
-  /** Returns the oldest stored entries, one page at a time, without removing them. */
-  readInbox(): PlatformResult<WatchInboxEntry[]>;
+  /** Returns one page of the stored entries, oldest first, without removing them. */
+  readInbox(offset: number, limit: number): PlatformResult<WatchInboxEntry[]>;
   removeInboxEntries(entryIds: readonly string[]): PlatformResult;
+  /** Succeeds without a watch too: the newest context is sent when one becomes available. */
   updateContext(context: WatchContext): PlatformResult;
   /** Rings the watch. Fails with `unreachable` unless the watch app is running and rang. */
   sendHaptic(): PlatformResult;

@@ -24,3 +24,8 @@ export interface WatchContext {
   /** The ids of the latest commands that JavaScript has handled. */
   acknowledgedCommandIds: string[];
 }
+
+export type WatchContextContent = Omit<
+  WatchContext,
+  'version' | 'sentAt' | 'acknowledgedCommandIds'
+>;

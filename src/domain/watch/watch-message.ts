@@ -10,10 +10,13 @@ interface Envelope {
   sentAt: Timestamp;
 }
 
-export interface SignalsMessage extends Envelope {
-  type: 'signals';
+export interface WatchSignals {
   heartRate: HeartRateReading[];
   motion: MotionReading[];
+}
+
+export interface SignalsMessage extends Envelope, WatchSignals {
+  type: 'signals';
 }
 
 export interface StatusMessage extends Envelope {
@@ -24,8 +27,15 @@ export interface StatusMessage extends Envelope {
   confirmedTargetAt: Timestamp | null;
 }
 
-export type WatchCommand =
-  'startNight' | 'endNight' | 'toggleNightLight' | 'stopAlarm' | 'snoozeAlarm';
+export const WATCH_COMMANDS = [
+  'startNight',
+  'endNight',
+  'toggleNightLight',
+  'stopAlarm',
+  'snoozeAlarm',
+] as const;
+
+export type WatchCommand = (typeof WATCH_COMMANDS)[number];
 
 export interface CommandMessage extends Envelope {
   type: 'command';
@@ -44,3 +54,16 @@ export interface AlarmRangMessage extends Envelope {
 }
 
 export type WatchMessage = SignalsMessage | StatusMessage | CommandMessage | AlarmRangMessage;
+
+/** A message that reports something that happened on the watch, and is acted on once. */
+export type WatchEventMessage = CommandMessage | AlarmRangMessage;
+
+export interface ReceivedWatchMessage {
+  message: WatchMessage;
+  /** When the phone's Swift stored it, which can be hours before JavaScript reads it. */
+  receivedAt: Timestamp;
+}
+
+export function isEventMessage(message: WatchMessage): message is WatchEventMessage {
+  return message.type === 'command' || message.type === 'alarmRang';
+}
