@@ -1,3 +1,20 @@
+CREATE TABLE `alarm_firings` (
+	`at` integer NOT NULL,
+	`source` text NOT NULL,
+	`reason` text NOT NULL,
+	PRIMARY KEY(`at`, `source`)
+);
+--> statement-breakpoint
+CREATE TABLE `alarm` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`target_time` text NOT NULL,
+	`window_min` integer NOT NULL,
+	`weekdays` text NOT NULL,
+	`haptic_only` integer NOT NULL,
+	`enabled` integer NOT NULL,
+	`state` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `health_observation` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`stage` text NOT NULL,
