@@ -1,29 +1,27 @@
 import type { Permission } from './permission';
 import type { PlatformResult, Unsubscribe } from './platform-result';
-import type { SystemAlarm, SystemAlarmPlan } from '../domain/alarm/system-alarm';
-import type { Timestamp } from '../domain/time/timestamp';
+import type { AlarmResponse, SystemAlarm, SystemAlarmPlan } from '../domain/alarm/system-alarm';
 
-export interface ScheduledSystemAlarm extends SystemAlarm {
+export interface ScheduledSystemAlarm extends Pick<SystemAlarm, 'id'> {
   state: 'scheduled' | 'alerting' | 'snoozed';
 }
 
-/** Stop on a system alarm, or a watch message with `dismissedTargetAt`, as Swift recorded it. */
-export interface AlarmDismissal {
-  at: Timestamp;
-  source: 'phone' | 'watch';
-}
-
-/** System alarms (AlarmKit). They ring with the app terminated and the phone muted. */
+/**
+ * System alarms (AlarmKit). They ring with the app terminated and the phone muted. Swift stores
+ * `plan.dismissal` and handles Stop and Snooze with it: see "Without JavaScript" in docs/alarm.md.
+ */
 export interface AlarmScheduler {
   getPermission(): PlatformResult<Permission>;
   requestPermission(): PlatformResult<Permission>;
   /**
-   * Schedules the alarms of `plan.current` that do not exist yet, then cancels all others, ringing
-   * ones included. A fixed time that is not in the future is accepted and never fires.
+   * In this order: schedules the alarms of `plan.current` that do not exist yet, except fixed ones
+   * whose time has passed; stops `idsToStop` without recording a response; cancels the alarms that
+   * are not in `plan.current` and are neither alerting nor snoozed.
    */
-  applyPlan(plan: SystemAlarmPlan): PlatformResult;
+  applyPlan(plan: SystemAlarmPlan, idsToStop: readonly string[]): PlatformResult;
   listAlarms(): PlatformResult<ScheduledSystemAlarm[]>;
-  getLastDismissal(): PlatformResult<AlarmDismissal | null>;
-  /** Reports that an alarm changed its state or was dismissed. */
+  /** The latest Stop or Snooze that Swift recorded, from a system alarm or a watch message. */
+  getLastResponse(): PlatformResult<AlarmResponse | null>;
+  /** Reports that an alarm changed its state or a response was recorded. */
   subscribe(listener: () => void): Unsubscribe;
 }
