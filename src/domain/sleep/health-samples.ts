@@ -28,6 +28,11 @@ export interface StageSegment extends Interval {
   stage: RecordedStage;
 }
 
+export interface BiometricReading {
+  at: Timestamp;
+  value: number;
+}
+
 export interface HeartRateReading {
   at: Timestamp;
   bpm: number;

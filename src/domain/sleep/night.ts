@@ -1,6 +1,6 @@
 import type { Entitlement } from '../subscription/entitlement';
 import type { LocalDate } from '../time/local-time';
-import type { Timestamp } from '../time/timestamp';
+import type { Interval, Timestamp } from '../time/timestamp';
 
 export type NightState = 'active' | 'processing' | 'complete' | 'incomplete' | 'nap';
 
@@ -18,8 +18,15 @@ export interface Night {
   id: string;
   state: NightState;
   wakeDate: LocalDate;
+  /** Whether the sleeper tapped Start night. */
+  isStarted: boolean;
+  /** Start or the first sample, whichever is earlier. */
   startAt: Timestamp;
+  /** End or the last sample. `null` while the night is active. */
   endAt: Timestamp | null;
+  /** The span of the sleep session. Both are `null` until samples arrive. */
+  sessionStartAt: Timestamp | null;
+  sessionEndAt: Timestamp | null;
   startUtcOffsetMin: number;
   endUtcOffsetMin: number;
   inBedMin: number;
@@ -50,4 +57,25 @@ export interface ActiveNight {
   entitlement: Entitlement;
   /** "Away tonight": the home is left alone. */
   isAway: boolean;
+}
+
+/** One Start and its end. A night has several when the sleeper ended it and started again. */
+export interface TrackingPeriod {
+  id: string;
+  nightId: string;
+  startAt: Timestamp;
+  automaticEndAt: Timestamp;
+  /** Both are `null` while the night is active. */
+  endAt: Timestamp | null;
+  endReason: NightEndReason | null;
+}
+
+export function getSessionSpan({ sessionStartAt, sessionEndAt }: Night): Interval | null {
+  if (sessionStartAt === null || sessionEndAt === null) return null;
+  return { startAt: sessionStartAt, endAt: sessionEndAt };
+}
+
+/** The interval of an active night is empty. */
+export function getNightInterval({ startAt, endAt }: Night): Interval {
+  return { startAt, endAt: endAt ?? startAt };
 }
