@@ -37,6 +37,8 @@ export class Database {
         // Drizzle expects the row itself for `get`, and `undefined` when there is none.
         return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
       },
+      // No batch callback. Drizzle reads `casing` only from the third argument.
+      undefined,
       { casing: 'snake_case' },
     );
   }
