@@ -15,6 +15,26 @@ CREATE TABLE `alarm` (
 	`state` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `devices` (
+	`id` text PRIMARY KEY NOT NULL,
+	`home_id` text NOT NULL,
+	`name` text NOT NULL,
+	`room` text NOT NULL,
+	`service_type` text NOT NULL,
+	`kind` text NOT NULL,
+	`role` text NOT NULL,
+	`suggested_role` text NOT NULL,
+	`is_role_confirmed` integer NOT NULL,
+	`reachable` integer NOT NULL,
+	`is_deleted` integer NOT NULL,
+	`ranges` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `night_light` (
+	`device_id` text PRIMARY KEY NOT NULL,
+	`off_at` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `health_observation` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`stage` text NOT NULL,
@@ -120,6 +140,52 @@ CREATE TABLE `tracking_periods` (
 --> statement-breakpoint
 CREATE INDEX `tracking_periods_night_id` ON `tracking_periods` (`night_id`);--> statement-breakpoint
 CREATE INDEX `tracking_periods_end_at` ON `tracking_periods` (`end_at`);--> statement-breakpoint
+CREATE TABLE `action_log` (
+	`id` text PRIMARY KEY NOT NULL,
+	`night_id` text NOT NULL,
+	`recipe_id` text NOT NULL,
+	`recipe_name` text NOT NULL,
+	`device_id` text NOT NULL,
+	`device_name` text NOT NULL,
+	`device_role` text NOT NULL,
+	`attribute` text NOT NULL,
+	`start_value` real,
+	`end_value` real,
+	`at` integer NOT NULL,
+	`end_at` integer NOT NULL,
+	`result` text NOT NULL,
+	`detail` text,
+	FOREIGN KEY (`night_id`) REFERENCES `nights`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `action_log_night_id` ON `action_log` (`night_id`);--> statement-breakpoint
+CREATE INDEX `action_log_at` ON `action_log` (`at`);--> statement-breakpoint
+CREATE TABLE `automation_state` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`state` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `recipe_actions` (
+	`id` text PRIMARY KEY NOT NULL,
+	`recipe_id` text NOT NULL,
+	`device_id` text NOT NULL,
+	`attribute` text NOT NULL,
+	`value` real NOT NULL,
+	`unit` text NOT NULL,
+	FOREIGN KEY (`recipe_id`) REFERENCES `recipes`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `recipe_actions_recipe_id` ON `recipe_actions` (`recipe_id`);--> statement-breakpoint
+CREATE TABLE `recipes` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`trigger_stage` text NOT NULL,
+	`enabled` integer NOT NULL,
+	`transition_sec` integer NOT NULL,
+	`created_at` integer NOT NULL,
+	`updated_at` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `weekly_reports` (
 	`id` text PRIMARY KEY NOT NULL,
 	`week_start` text NOT NULL,
