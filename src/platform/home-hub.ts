@@ -1,5 +1,5 @@
 import type { PlatformResult } from './platform-result';
-import type { HubScene } from '../domain/recipes/hub-scene';
+import type { HubScene } from '../domain/hub/hub-scene';
 import type { Timestamp } from '../domain/time/timestamp';
 
 export interface HubInventory {

@@ -54,11 +54,14 @@ export interface HomeService {
   ranges: DeviceRanges;
 }
 
-export interface Home {
+export interface HomeSummary {
   id: string;
   name: string;
   hasHub: boolean;
   isAdministrator: boolean;
+}
+
+export interface Home extends HomeSummary {
   services: HomeService[];
 }
 
@@ -75,3 +78,14 @@ export interface Device extends HomeService {
   /** A successful home load omitted it. The row stays so that recipes can still name it. */
   isDeleted: boolean;
 }
+
+/** What recipes are checked against. The device registry's state is one. */
+export interface DeviceCatalog {
+  /** The selected home. */
+  homeId: string | null;
+  /** The devices of all homes, deleted ones included. */
+  knownDevices: readonly Device[];
+}
+
+/** The last known state of each device, by id. */
+export type DeviceStates = Readonly<Partial<Record<string, DeviceState>>>;
