@@ -1,5 +1,7 @@
 import type { AlarmScheduler } from './alarm-scheduler';
 import type { AppLifecycle } from './app-lifecycle';
+import type { AudioPlayer } from './audio-player';
+import type { Billing } from './billing';
 import type { Clock } from './clock';
 import type { ErrorReporter } from './error-reporter';
 import type { FileSharer } from './file-sharer';
@@ -15,6 +17,8 @@ import type { WidgetHost } from './widget-host';
 /** Everything outside JavaScript. An entry point creates it and hands it to the app. */
 export interface Platform {
   alarmScheduler: AlarmScheduler;
+  audioPlayer: AudioPlayer;
+  billing: Billing;
   clock: Clock;
   /** Returns a random lowercase UUID. */
   createId: () => string;
