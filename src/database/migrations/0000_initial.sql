@@ -227,6 +227,23 @@ CREATE TABLE `sound_session` (
 	`started_at` integer
 );
 --> statement-breakpoint
+CREATE TABLE `personal_model` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`fingerprint` text NOT NULL,
+	`usable_night_count` integer NOT NULL,
+	`model` text
+);
+--> statement-breakpoint
+CREATE TABLE `stage_estimates` (
+	`night_id` text NOT NULL,
+	`stage` text NOT NULL,
+	`stage_start_at` integer NOT NULL,
+	`observed_at` integer NOT NULL,
+	`evidence` text NOT NULL,
+	PRIMARY KEY(`night_id`, `stage_start_at`),
+	FOREIGN KEY (`night_id`) REFERENCES `nights`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `watch_messages` (
 	`id` text PRIMARY KEY NOT NULL,
 	`type` text NOT NULL,
