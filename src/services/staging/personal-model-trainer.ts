@@ -1,0 +1,121 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { Transaction } from '../../database/database';
+import { listBiometrics } from '../../database/repositories/biometric-repository';
+import { listLatestCompleteNights } from '../../database/repositories/night-repository';
+import {
+  findTrainingResult,
+  saveTrainingResult,
+  type TrainingResult,
+} from '../../database/repositories/personal-model-repository';
+import { listStageSegments } from '../../database/repositories/stage-repository';
+import type { Night } from '../../domain/sleep/night';
+import {
+  createNightExamples,
+  trainPersonalModel,
+  type RecordedNight,
+} from '../../domain/staging/personal-model';
+import { runInSlices } from '../../domain/staging/sliced-computation';
+import type { StageModel } from '../../domain/staging/stage-model';
+import type { TrainingExample } from '../../domain/staging/training-examples';
+import { createFingerprint, selectTrainingNights } from '../../domain/staging/training-nights';
+import type { ServiceContext } from '../service-context';
+
+/** Nights without the watch are skipped, so the search covers more nights than are trained on. */
+const SEARCHED_NIGHT_COUNT = 180;
+
+interface PersonalModelState {
+  /** `null` while the shipped model applies. */
+  model: StageModel | null;
+  /** The nights that `model` has learned from, or 0 without one. */
+  nightCount: number;
+  /** The nights with enough stages and heart rate, also while they are too few to train on. */
+  usableNightCount: number;
+  isTraining: boolean;
+}
+
+/** Keeps the personal model trained on the latest nights' recorded stages and heart rate. */
+export class PersonalModelTrainer {
+  readonly store = createStore<PersonalModelState>(() => ({
+    model: null,
+    nightCount: 0,
+    usableNightCount: 0,
+    isTraining: false,
+  }));
+  private fingerprint = createFingerprint([]);
+  private hasPendingRequest = false;
+  private isProcessingRequests = false;
+
+  constructor(
+    private readonly dependencies: Pick<ServiceContext, 'clock' | 'database' | 'tasks'>,
+  ) {}
+
+  /** Also repeats a training that the app's termination interrupted. */
+  async start(): Promise<void> {
+    const result = await this.dependencies.database.read(findTrainingResult);
+    if (result) this.applyResult(result);
+    this.requestTraining();
+  }
+
+  /** Costs one query when the nights are unchanged. Requests during a training share one rerun. */
+  requestTraining(): void {
+    this.hasPendingRequest = true;
+    if (!this.isProcessingRequests) void this.processRequests();
+  }
+
+  private async processRequests(): Promise<void> {
+    this.isProcessingRequests = true;
+    while (this.hasPendingRequest) {
+      this.hasPendingRequest = false;
+      await this.dependencies.tasks.runGuarded('model_training_failed', () => this.refreshModel());
+    }
+    this.isProcessingRequests = false;
+  }
+
+  private async refreshModel(): Promise<void> {
+    const { database } = this.dependencies;
+    const nights = selectTrainingNights(
+      await database.read((transaction) =>
+        listLatestCompleteNights(transaction, SEARCHED_NIGHT_COUNT),
+      ),
+    );
+    const fingerprint = createFingerprint(nights);
+    if (fingerprint === this.fingerprint) return;
+
+    this.store.setState({ isTraining: true });
+    try {
+      const result = { fingerprint, ...(await this.trainModel(nights)) };
+      await database.write((transaction) => saveTrainingResult(transaction, result));
+      this.applyResult(result);
+    } finally {
+      this.store.setState({ isTraining: false });
+    }
+  }
+
+  private async trainModel(nights: readonly Night[]): Promise<Omit<TrainingResult, 'fingerprint'>> {
+    const { clock, database } = this.dependencies;
+    const pause = (): Promise<void> => clock.yieldToEventLoop();
+    const examplesByNight: TrainingExample[][] = [];
+    for (const night of nights) {
+      const recorded = await database.read((transaction) => loadRecordedNight(transaction, night));
+      const examples = await runInSlices(createNightExamples(recorded), pause);
+      if (examples) examplesByNight.push(examples);
+    }
+    const model = await runInSlices(trainPersonalModel(examplesByNight), pause);
+    return { model, usableNightCount: examplesByNight.length };
+  }
+
+  private applyResult({ fingerprint, model, usableNightCount }: TrainingResult): void {
+    this.fingerprint = fingerprint;
+    this.store.setState({ model, usableNightCount, nightCount: model ? usableNightCount : 0 });
+  }
+}
+
+async function loadRecordedNight(transaction: Transaction, night: Night): Promise<RecordedNight> {
+  const heartRate = await listBiometrics(transaction, night.id, 'heartRate');
+  return {
+    startTapAt: night.isStarted ? night.startAt : null,
+    segments: await listStageSegments(transaction, night.id),
+    heartRate: heartRate.map(({ at, value }) => ({ at, bpm: value })),
+  };
+}

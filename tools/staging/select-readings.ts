@@ -1,0 +1,38 @@
+import type { LabeledNight } from './read-dataset';
+import type { HeartRateReading } from '../../src/domain/sleep/health-samples';
+import type { InputType } from '../../src/domain/staging/extract-features';
+import type { SignalReadings } from '../../src/domain/staging/night-signals';
+import { thinHeartRate } from '../../src/domain/staging/thin-heart-rate';
+import { MINUTE_MS } from '../../src/domain/time/duration';
+
+export const SPARSE_INTERVAL_MS = 5 * MINUTE_MS;
+
+/** Reduces a night's signals to those of `inputType`. Sparse heart rate starts at `phaseMs`. */
+export function selectReadings(
+  { heartRate, motion }: LabeledNight,
+  inputType: InputType,
+  phaseMs = 0,
+): SignalReadings {
+  switch (inputType) {
+    case 'denseWithMotion':
+      return { heartRate, motion };
+    case 'dense':
+      return { heartRate, motion: [] };
+    case 'sparseWithMotion':
+      return { heartRate: sampleHeartRate(heartRate, phaseMs), motion };
+    case 'sparse':
+      return { heartRate: sampleHeartRate(heartRate, phaseMs), motion: [] };
+    case 'motion':
+      return { heartRate: [], motion };
+  }
+}
+
+function sampleHeartRate(
+  readings: readonly HeartRateReading[],
+  phaseMs: number,
+): HeartRateReading[] {
+  return thinHeartRate(
+    readings.filter(({ at }) => at >= phaseMs),
+    SPARSE_INTERVAL_MS,
+  );
+}
