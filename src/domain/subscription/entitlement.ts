@@ -3,6 +3,12 @@ import type { Timestamp } from '../time/timestamp';
 export const ENTITLEMENTS = ['none', 'trial', 'active', 'expired'] as const;
 export type Entitlement = (typeof ENTITLEMENTS)[number];
 
+/** The entitlement server's answer. */
+export interface EntitlementGrant {
+  entitlement: Entitlement;
+  expiresAt: Timestamp | null;
+}
+
 export type PaidFeature =
   'recipes' | 'smartAlarm' | 'history' | 'scoreBreakdown' | 'weeklyReports' | 'widgets';
 

@@ -1,10 +1,7 @@
-import type { Entitlement } from './entitlement';
+import type { EntitlementGrant } from './entitlement';
 import type { PlanId } from './plan';
-import type { Timestamp } from '../time/timestamp';
 
-export interface Subscription {
-  entitlement: Entitlement;
-  expiresAt: Timestamp | null;
+export interface Subscription extends EntitlementGrant {
   /** For display only. `null` until the first verification after a launch. */
   planId: PlanId | null;
   /** For display only. `null` when the App Store has not reported it. */

@@ -166,7 +166,7 @@ export class SubscriptionManager {
     const { clock, errorReporter } = this.dependencies;
     const isFirstFailure = this.retryDelayMs === FIRST_RETRY_DELAY_MS;
     if (isFirstFailure && getErrorOutcome(error) !== 'unreachable') {
-      errorReporter.reportError(`entitlement_verification_${error.code}`);
+      errorReporter.reportError(`entitlement_verification_${error.code}` as const);
     }
     this.retryTimer.setDeadline(clock.now() + this.retryDelayMs);
     this.retryDelayMs = Math.min(2 * this.retryDelayMs, MAX_RETRY_DELAY_MS);
