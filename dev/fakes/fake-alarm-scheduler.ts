@@ -17,6 +17,8 @@ import type { AlarmScheduler } from '../../src/platform/alarm-scheduler';
 import type { Permission } from '../../src/platform/permission';
 import type { PlatformError } from '../../src/platform/platform-result';
 
+const MAX_RESPONSE_COUNT = 20;
+
 /** The app's Swift alarm code on top of AlarmKit. It works while JavaScript is not running. */
 export class FakeAlarmScheduler {
   readonly events = createNanoEvents<{ change: () => void; stateChange: () => void }>();
@@ -26,7 +28,7 @@ export class FakeAlarmScheduler {
   schedulingFault: 'error' | 'ignored' | null = null;
   private readonly alarmKit: FakeAlarmKit;
   private plan: SystemAlarmPlan = { current: [], dismissal: null, snoozeSec: 0 };
-  private lastResponse: AlarmResponse | null = null;
+  private responses: AlarmResponse[] = [];
 
   constructor(private readonly clock: VirtualClock) {
     this.alarmKit = new FakeAlarmKit(clock, () => {
@@ -91,7 +93,7 @@ export class FakeAlarmScheduler {
   snoozeFromWatch(sentAt: Timestamp): void {
     const dismissal = this.findOpenDismissal(sentAt);
     if (!dismissal || !this.isCurrentMessage(sentAt)) return;
-    if (this.lastResponse?.type === 'stop' && this.findOpenDismissal(this.lastResponse.at)) return;
+    if (this.responses.some(({ type, at }) => type === 'stop' && at > dismissal.armedAt)) return;
     const at = sentAt + dismissal.watchSnoozeSec * SECOND_MS;
     if (at < this.clock.now() + IMMEDIATE_ALARM_DELAY_MS) return;
 
@@ -110,7 +112,7 @@ export class FakeAlarmScheduler {
         }),
       applyPlan: (plan, idsToStop) => appProcess.callNative(() => this.applyPlan(plan, idsToStop)),
       listAlarms: () => appProcess.callNative(() => ok(this.listAlarms())),
-      getLastResponse: () => appProcess.callNative(() => ok(this.lastResponse)),
+      listResponses: () => appProcess.callNative(() => ok(this.responses)),
       subscribe: (listener) =>
         appProcess.subscribe((guarded) => this.events.on('stateChange', guarded), listener),
     };
@@ -146,7 +148,7 @@ export class FakeAlarmScheduler {
   /** Rejects duplicate and reordered messages, and those late enough to meet the next morning. */
   private isCurrentMessage(sentAt: Timestamp): boolean {
     const isExpired = this.clock.now() >= (this.plan.dismissal?.watchExpiresAt ?? 0);
-    return !isExpired && sentAt > (this.lastResponse?.at ?? 0);
+    return !isExpired && sentAt > (this.responses.at(-1)?.at ?? 0);
   }
 
   private dismissMorning(dismissal: DismissalPlan): void {
@@ -162,7 +164,7 @@ export class FakeAlarmScheduler {
   }
 
   private recordResponse(response: AlarmResponse): void {
-    this.lastResponse = response;
+    this.responses = [...this.responses, response].slice(-MAX_RESPONSE_COUNT);
     this.emitStateChange();
   }
 

@@ -20,8 +20,8 @@ export interface AlarmScheduler {
    */
   applyPlan(plan: SystemAlarmPlan, idsToStop: readonly string[]): PlatformResult;
   listAlarms(): PlatformResult<ScheduledSystemAlarm[]>;
-  /** The latest Stop or Snooze that Swift recorded, from a system alarm or a watch message. */
-  getLastResponse(): PlatformResult<AlarmResponse | null>;
+  /** The latest 20 responses that Swift recorded, oldest first. Reading removes none. */
+  listResponses(): PlatformResult<AlarmResponse[]>;
   /** Reports that an alarm changed its state or a response was recorded. */
   subscribe(listener: () => void): Unsubscribe;
 }

@@ -1,6 +1,7 @@
 import { type Alarm, getBackupDelayMs, type WakeWindow } from './alarm';
 import type { AlarmFiring } from './alarm-firing';
 import { MINUTE_MS } from '../time/duration';
+import type { TimeZone } from '../time/local-time';
 import type { Timestamp } from '../time/timestamp';
 
 /** An unanswered occurrence is over this long after the phone was due. */
@@ -44,12 +45,21 @@ export interface AlarmState {
   previous: FinishedOccurrence | null;
   /** The latest Stop. It ends a night that started before it. */
   stoppedAt: Timestamp | null;
+  /** Firings that wait for the next successful database write. */
+  unsavedFirings: AlarmFiring[];
+}
+
+export interface AlarmContext {
+  alarm: Alarm;
+  timeZone: TimeZone;
+  now: Timestamp;
 }
 
 export const INITIAL_ALARM_STATE: AlarmState = {
   occurrence: null,
   previous: null,
   stoppedAt: null,
+  unsavedFirings: [],
 };
 
 export function getPhase(occurrence: Occurrence | null): AlarmPhase {
