@@ -1,0 +1,33 @@
+import { calculateSum } from '../domain/math/statistics';
+import { SCORE_WEIGHTS } from '../domain/scoring/sleep-score';
+import type { ScoreParts } from '../domain/sleep/night';
+
+const PART_ORDER = ['duration', 'balance', 'efficiency', 'biometrics'] as const;
+
+/** Lengths are along the ring, clockwise from the top. */
+export interface ScoreArc {
+  part: keyof ScoreParts;
+  startOffset: number;
+  trackLength: number;
+  filledLength: number;
+}
+
+/** Gives each part an arc in proportion to its weight. A missing part has no arc. */
+export function layOutScoreArcs(
+  parts: ScoreParts,
+  circumference: number,
+  gapLength: number,
+): ScoreArc[] {
+  const presentParts = PART_ORDER.flatMap((part) => {
+    const value = parts[part];
+    return value === null ? [] : [{ part, value, weight: SCORE_WEIGHTS[part] }];
+  });
+  const weights = presentParts.map(({ weight }) => weight);
+  const lengthPerWeight = circumference / calculateSum(weights);
+
+  return presentParts.map(({ part, value, weight }, index) => {
+    const startOffset = calculateSum(weights.slice(0, index)) * lengthPerWeight + gapLength / 2;
+    const trackLength = weight * lengthPerWeight - gapLength;
+    return { part, startOffset, trackLength, filledLength: (trackLength * value) / 100 };
+  });
+}
