@@ -1,0 +1,66 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Rect } from 'react-native-safe-area-context';
+
+import { SIDE_PANEL_GAP, SIDE_PANEL_WIDTH, usePhoneDisplay } from './use-phone-display';
+import { applyOpacity, colors, radii } from '../../src/ui/theme';
+
+const DISPLAY_RADIUS = 52;
+
+interface PhoneFrameProps {
+  /** Shown beside the frame. A narrow window has neither. */
+  sidePanel?: ReactNode;
+}
+
+export function PhoneFrame({ sidePanel, children }: PropsWithChildren<PhoneFrameProps>): ReactNode {
+  const { isFramed, bounds } = usePhoneDisplay();
+  const { x: left, y: top, width, height } = bounds;
+  return (
+    <View style={styles.window}>
+      <View
+        testID="phone-display"
+        style={[styles.display, { left, top, width, height }, isFramed && styles.bezel]}
+      >
+        {children}
+        {isFramed && <View style={[styles.hardware, styles.dynamicIsland]} />}
+        {isFramed && <View style={[styles.hardware, styles.homeIndicator]} />}
+      </View>
+      {isFramed && (
+        <>
+          <style>{createModalCss(bounds)}</style>
+          <View style={[styles.sidePanel, { left: left + width + SIDE_PANEL_GAP, top, height }]}>
+            {sidePanel}
+          </View>
+        </>
+      )}
+    </View>
+  );
+}
+
+/** react-native-web mounts a `Modal` under `body`. Paint containment keeps it on the display. */
+function createModalCss({ x, y, width, height }: Rect): string {
+  return `body > div:not(#root):has([aria-modal]) {
+    position: fixed; left: ${x}px; top: ${y}px; width: ${width}px; height: ${height}px;
+    border-radius: ${DISPLAY_RADIUS}px; contain: paint;
+  }`;
+}
+
+const styles = StyleSheet.create({
+  window: { flex: 1, backgroundColor: '#151724' },
+  display: { position: 'absolute', overflow: 'hidden', backgroundColor: colors.background },
+  bezel: { borderRadius: DISPLAY_RADIUS, boxShadow: '0 0 0 5px #000000, 0 0 0 6.5px #3A3D4D' },
+  hardware: {
+    position: 'absolute',
+    alignSelf: 'center',
+    borderRadius: radii.capsule,
+    pointerEvents: 'none',
+  },
+  dynamicIsland: { top: 11, width: 124, height: 36, backgroundColor: '#000000' },
+  homeIndicator: {
+    bottom: 8,
+    width: 136,
+    height: 5,
+    backgroundColor: applyOpacity(colors.primary, 0.5),
+  },
+  sidePanel: { position: 'absolute', width: SIDE_PANEL_WIDTH },
+});

@@ -1,0 +1,43 @@
+interface Fiber {
+  return: Fiber | null;
+  memoizedProps: { allowFontScaling?: boolean; maxFontSizeMultiplier?: number } | null;
+}
+
+/**
+ * Runs in the page and scales text as iOS does. A browser fixes `fontScale` at 1, and
+ * react-native-web drops `maxFontSizeMultiplier`, so that limit is read from React's tree.
+ */
+export function installTextScale(textScale: number): void {
+  const scaledElements = new WeakSet<Element>();
+
+  new MutationObserver(() => {
+    const elements = Array.from(
+      document.querySelectorAll<HTMLElement>('[dir="auto"], [dir="auto"] span, input, textarea'),
+    ).filter((element) => !scaledElements.has(element));
+
+    // All sizes are read before any is written, because nested text inherits its size.
+    const measurements = elements.map((element) => {
+      const { fontSize, lineHeight } = getComputedStyle(element);
+      const parent = element.parentElement?.closest('[dir="auto"]');
+      const isInherited = parent && getComputedStyle(parent).fontSize === fontSize;
+      return { element, fontSize, lineHeight, isInherited };
+    });
+
+    for (const { element, fontSize, lineHeight, isInherited } of measurements) {
+      scaledElements.add(element);
+      if (isInherited) continue;
+
+      let maxScale: number | undefined;
+      let fiber = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'))?.[1] as
+        Fiber | null | undefined;
+      for (; fiber && maxScale === undefined; fiber = fiber.return) {
+        const props = fiber.memoizedProps;
+        maxScale = props?.allowFontScaling === false ? 1 : props?.maxFontSizeMultiplier;
+      }
+
+      const scale = Math.min(textScale, maxScale ?? textScale);
+      element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
+      if (lineHeight !== 'normal') element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
+    }
+  }).observe(document, { childList: true, subtree: true });
+}

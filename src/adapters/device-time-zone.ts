@@ -1,0 +1,10 @@
+import { getCalendars } from 'expo-localization';
+
+import type { TimeZone } from '../domain/time/local-time';
+
+export function getDeviceTimeZone(): TimeZone {
+  return {
+    id: getCalendars()[0].timeZone ?? 'UTC',
+    getUtcOffsetMin: (at) => -new Date(at).getTimezoneOffset(),
+  };
+}

@@ -1,0 +1,90 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { playHaptic } from '../../ui/haptics';
+import { Text } from '../../ui/Text';
+import { applyOpacity, colors, layout, radii, sizes, spacing } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+import { useScreenInsets } from '../../ui/use-screen-insets';
+
+/** As in iOS, the bar keeps its height, and a long press shows a label in large type. */
+const MAX_FONT_SCALE = 1.2;
+const FADE_COLORS = [
+  applyOpacity(colors.background, 0),
+  colors.background,
+  colors.background,
+] as const;
+
+export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): ReactNode {
+  const { tabBarBottom } = useScreenInsets();
+
+  const selectTab = ({ key, name }: { key: string; name: string }): void => {
+    playHaptic('selection');
+    navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+    navigation.navigate(name);
+  };
+
+  return (
+    <View style={[styles.container, { paddingBottom: tabBarBottom }]}>
+      <LinearGradient colors={FADE_COLORS} style={StyleSheet.absoluteFill} />
+      <View role="tablist" style={styles.bar}>
+        {state.routes.map((route, index) => {
+          const { title, tabBarIcon } = descriptors[route.key]?.options ?? {};
+          const focused = index === state.index;
+          const color = focused ? colors.primary : colors.secondary;
+          return (
+            <Touchable
+              key={route.key}
+              role="tab"
+              aria-selected={focused}
+              accessibilityShowsLargeContentViewer
+              accessibilityLargeContentTitle={title}
+              onPress={() => selectTab(route)}
+              style={[styles.tab, focused && styles.selectedTab]}
+            >
+              {tabBarIcon?.({ focused, color, size: sizes.icon })}
+              <Text
+                variant="caption"
+                font="medium"
+                color={color}
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+              >
+                {title}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingTop: spacing.xs,
+    paddingHorizontal: layout.screenMargin,
+  },
+  bar: {
+    height: sizes.tabBar,
+    flexDirection: 'row',
+    padding: 3,
+    borderRadius: radii.capsule,
+    borderWidth: 1,
+    borderColor: colors.separator,
+    backgroundColor: colors.tabBar,
+  },
+  tab: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    borderRadius: radii.capsule,
+  },
+  selectedTab: { backgroundColor: colors.tabSelected },
+});
