@@ -1,5 +1,6 @@
 import {
   type JWSTransactionDecodedPayload,
+  type LastTransactionsItem,
   OfferDiscountType,
   Status,
 } from '@apple/app-store-server-library';
@@ -9,7 +10,7 @@ import type { Timestamp } from '../src/domain/time/timestamp';
 
 /** One verified entry of Apple's status response. */
 export interface SubscriptionStatus {
-  status: Status | undefined;
+  status: LastTransactionsItem['status'];
   transaction: JWSTransactionDecodedPayload;
   gracePeriodExpiresAt: Timestamp | null;
 }

@@ -14,9 +14,11 @@ export const RENEWAL_TIMEOUT_MS = 15 * SECOND_MS;
 export const FIRST_RETRY_DELAY_MS = 15 * SECOND_MS;
 const MAX_RETRY_DELAY_MS = HOUR_MS;
 
+export type StoreOperation = 'purchase' | 'restore';
+
 export interface SubscriptionState extends Subscription {
   /** The App Store operation in progress. */
-  operation: 'purchase' | 'restore' | null;
+  operation: StoreOperation | null;
   /** What a purchase still waits for: somebody's approval, or the server's confirmation. */
   pendingPurchase: 'approval' | 'confirmation' | null;
 }
@@ -94,7 +96,7 @@ export class SubscriptionManager {
   }
 
   private async runOperation(
-    operation: 'purchase' | 'restore',
+    operation: StoreOperation,
     callStore: () => PlatformResult<PurchaseResult>,
   ): Promise<StoreOutcome> {
     if (this.store.getState().operation) return 'ignored';
