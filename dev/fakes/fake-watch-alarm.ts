@@ -9,8 +9,10 @@ import type { CancelTimer } from '../../src/platform/clock';
 const EPOCH_MS = 30 * SECOND_MS;
 const WAKE_MOTION_G = 0.1;
 const SNOOZE_MS = 9 * MINUTE_MS;
+const RING_TIMEOUT_MS = 10 * MINUTE_MS;
 const SESSION_LENGTH_MS = 30 * MINUTE_MS;
 const SESSION_EXPIRY_MARGIN_MS = 15 * SECOND_MS;
+const SNOOZE_SESSION_LEAD_MS = MINUTE_MS;
 const MAX_SESSION_LEAD_MS = 36 * HOUR_MS;
 
 export interface WatchFiring {
@@ -67,20 +69,21 @@ export class FakeWatchAlarm {
       this.phase = 'snoozed';
       this.deadlineAt = snoozeEndAt;
     }
-    if (alarm?.phase === 'ringing' && this.phase === 'scheduled') this.startRinging('phone');
     this.updateSchedule();
+    if (alarm?.phase === 'ringing' && this.phase === 'scheduled') this.startRinging('phone');
   }
 
   /** Returns whether the watch is ringing afterwards. */
   startRinging(reason: WatchFiring['reason']): boolean {
     const now = this.clock.now();
-    if (!this.alarm || this.phase === 'idle') return false;
+    if (!this.alarm || this.phase === 'idle' || now < this.alarm.windowStartAt) return false;
     if (!this.app.isActive() && !this.isInSession(now)) return false;
     if (this.phase === 'ringing') return true;
 
     this.phase = 'ringing';
     const firing = { at: now, targetAt: this.alarm.targetAt, reason };
     this.firings.push(firing);
+    this.updateSchedule();
     this.app.onRing(firing);
     return true;
   }
@@ -105,22 +108,40 @@ export class FakeWatchAlarm {
 
   updateSchedule(): void {
     this.cancelTimer?.();
-    if (this.phase === 'ringing') return;
+    const expiresAt = this.deadlineAt + RING_TIMEOUT_MS;
+    if (this.clock.now() >= expiresAt) this.phase = 'idle';
+    if (this.phase === 'ringing') {
+      this.cancelTimer = this.clock.scheduleAt(expiresAt, () => this.updateSchedule());
+      return;
+    }
     if (this.app.isActive()) this.session = this.planSession();
-    if (!this.alarm || this.phase === 'idle' || this.deadlineAt < this.clock.now()) return;
+    if (!this.alarm || this.phase === 'idle') return;
 
-    const earliestAt = Math.max(this.alarm.motionStartAt + EPOCH_MS, this.clock.now());
+    const { at, reason } = this.planFiring(this.alarm);
+    this.cancelTimer = this.clock.scheduleAt(at, () => this.startRinging(reason));
+  }
+
+  private planFiring(alarm: WatchAlarm): Pick<WatchFiring, 'at' | 'reason'> {
+    if (this.phase === 'snoozed') return { at: this.deadlineAt, reason: 'deadline' };
+    const now = this.clock.now();
+    // The session ends first when the alarm was moved while the app was not active.
+    const lastSessionAt = (this.session?.endAt ?? Infinity) - SECOND_MS;
+    const isSessionInWindow = lastSessionAt >= Math.max(alarm.windowStartAt, now);
+    const latestAt = isSessionInWindow ? Math.min(lastSessionAt, this.deadlineAt) : this.deadlineAt;
+
+    const earliestAt = Math.max(alarm.motionStartAt + EPOCH_MS, now);
     const motionAt = this.wakeEpochEndsAt.find((at) => at >= earliestAt && this.isInSession(at));
-    this.cancelTimer =
-      this.phase === 'scheduled' && motionAt !== undefined && motionAt < this.deadlineAt
-        ? this.clock.scheduleAt(motionAt, () => this.startRinging('motion'))
-        : this.clock.scheduleAt(this.deadlineAt, () => this.startRinging('deadline'));
+    return motionAt !== undefined && motionAt < latestAt
+      ? { at: motionAt, reason: 'motion' }
+      : { at: latestAt, reason: 'deadline' };
   }
 
   private planSession(): Interval | null {
     if (!this.alarm || this.phase === 'idle') return null;
     const startAt = Math.max(
-      this.phase === 'snoozed' ? this.clock.now() : this.alarm.windowStartAt,
+      this.phase === 'snoozed'
+        ? this.deadlineAt - SNOOZE_SESSION_LEAD_MS
+        : this.alarm.windowStartAt,
       this.deadlineAt + SESSION_EXPIRY_MARGIN_MS - SESSION_LENGTH_MS,
     );
     if (startAt - this.clock.now() > MAX_SESSION_LEAD_MS) return null;

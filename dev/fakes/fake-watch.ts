@@ -7,6 +7,7 @@ import { FakeWatchApp } from './fake-watch-app';
 import { FakeWatchTransport } from './fake-watch-transport';
 import type { VirtualClock } from './virtual-clock';
 import type { Timestamp } from '../../src/domain/time/timestamp';
+import type { CommandMessage } from '../../src/domain/watch/watch-message';
 import type {
   WatchConnection,
   WatchInboxEntry,
@@ -20,7 +21,9 @@ export class FakeWatch {
   readonly events = createNanoEvents<{
     change: () => void;
     /** A message with `dismissedTargetAt` reached Swift, whether or not JavaScript runs. */
-    alarmDismissal: (targetAt: Timestamp) => void;
+    alarmDismissal: (targetAt: Timestamp, sentAt: Timestamp) => void;
+    /** The same for a `snoozeAlarm` command. */
+    alarmSnooze: (sentAt: Timestamp) => void;
     sessionEvent: (event: 'inboxChanged' | 'connectionChanged') => void;
   }>();
   readonly transport: FakeWatchTransport;
@@ -35,9 +38,7 @@ export class FakeWatch {
     this.app.events.on('change', () => this.events.emit('change'));
     this.app.events.on('stateChange', () => this.events.emit('sessionEvent', 'connectionChanged'));
     this.transport.events.on('messageArrival', (message) => {
-      if (message.type === 'command' && message.dismissedTargetAt !== null) {
-        this.events.emit('alarmDismissal', message.dismissedTargetAt);
-      }
+      if (message.type === 'command') this.emitAlarmCommand(message);
       this.receiveJson(JSON.stringify(message));
     });
   }
@@ -87,5 +88,10 @@ export class FakeWatch {
       subscribe: (listener) =>
         appProcess.subscribe((guarded) => this.events.on('sessionEvent', guarded), listener),
     };
+  }
+
+  private emitAlarmCommand({ command, dismissedTargetAt, sentAt }: CommandMessage): void {
+    if (dismissedTargetAt !== null) this.events.emit('alarmDismissal', dismissedTargetAt, sentAt);
+    else if (command === 'snoozeAlarm') this.events.emit('alarmSnooze', sentAt);
   }
 }
