@@ -240,6 +240,7 @@ CREATE TABLE `stage_estimates` (
 	`stage_start_at` integer NOT NULL,
 	`observed_at` integer NOT NULL,
 	`evidence` text NOT NULL,
+	`recent_change_count` real NOT NULL,
 	PRIMARY KEY(`night_id`, `stage_start_at`),
 	FOREIGN KEY (`night_id`) REFERENCES `nights`(`id`) ON UPDATE no action ON DELETE cascade
 );

@@ -1,4 +1,4 @@
-import { integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { integer, primaryKey, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { nightsTable } from './nights';
 import type { SleepStage } from '../../domain/sleep/stages';
@@ -15,6 +15,7 @@ export const stageEstimatesTable = sqliteTable(
     stageStartAt: integer().notNull(),
     observedAt: integer().notNull(),
     evidence: text({ mode: 'json' }).$type<StageValues>().notNull(),
+    recentChangeCount: real().notNull(),
   },
   (table) => [primaryKey({ columns: [table.nightId, table.stageStartAt] })],
 );
