@@ -37,9 +37,9 @@ export class FakeAudioPlayer {
     return loop ? calculateFadeGain((loop.stopAt ?? Infinity) - this.clock.now()) : 0;
   }
 
+  /** Starts a phone call, during which iOS refuses playback. */
   beginInterruption(): Promise<void> {
     this.isInterrupted = true;
-    this.isLoopRunning = false;
     return this.sendEvent({ type: 'interruption_began' });
   }
 
@@ -54,6 +54,17 @@ export class FakeAudioPlayer {
 
   async pressLockScreenButton(button: 'play' | 'pause'): Promise<void> {
     if (this.playback) await this.sendEvent({ type: `remote_${button}` });
+  }
+
+  /** iOS wakes a suspended app for an audio event, and suspends it again unless it plays. */
+  async sendEvent(event: AudioEvent): Promise<void> {
+    if (event.type === 'interruption_began') this.isLoopRunning = false;
+    const suspendedProcess = this.appProcess?.getState() === 'suspended' ? this.appProcess : null;
+    suspendedProcess?.setState('background');
+    this.systemEvents.emit('event', event);
+    await this.clock.waitForIdle();
+    if (!this.isPlaying()) suspendedProcess?.setState('suspended');
+    this.events.emit('change');
   }
 
   connect(appProcess: AppProcess): AudioPlayer {
@@ -89,15 +100,5 @@ export class FakeAudioPlayer {
   private setLoop(playback: LoopPlayback | null): void {
     this.playback = playback;
     this.isLoopRunning = playback !== null;
-  }
-
-  /** iOS wakes a suspended app for an audio event, and suspends it again unless it plays. */
-  private async sendEvent(event: AudioEvent): Promise<void> {
-    const suspendedProcess = this.appProcess?.getState() === 'suspended' ? this.appProcess : null;
-    suspendedProcess?.setState('background');
-    this.systemEvents.emit('event', event);
-    await this.clock.waitForIdle();
-    if (!this.isPlaying()) suspendedProcess?.setState('suspended');
-    this.events.emit('change');
   }
 }
