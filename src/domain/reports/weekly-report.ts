@@ -39,3 +39,11 @@ export interface WeeklyReport {
 export function getPreviousWeekStart(today: LocalDate): LocalDate {
   return addDays(today, 1 - getWeekday(today) - DAYS_PER_WEEK);
 }
+
+export function getWeekEnd(weekStart: LocalDate): LocalDate {
+  return addDays(weekStart, DAYS_PER_WEEK - 1);
+}
+
+export function listWeekDates(weekStart: LocalDate): LocalDate[] {
+  return Array.from({ length: DAYS_PER_WEEK }, (_, index) => addDays(weekStart, index));
+}

@@ -43,3 +43,7 @@ export interface MotionReading {
   at: Timestamp;
   motionPeakG: number;
 }
+
+export function isValidSleepSample({ startAt, endAt }: Interval, now: Timestamp): boolean {
+  return endAt > startAt && startAt <= now;
+}

@@ -6,6 +6,11 @@ export type NightState = 'active' | 'processing' | 'complete' | 'incomplete' | '
 
 export type NightEndReason = 'user' | 'alarm' | 'automatic';
 
+export interface NightEnd {
+  reason: NightEndReason;
+  at: Timestamp;
+}
+
 /** Each part is 0 to 100. A `null` part is missing, and its weight is spread over the others. */
 export interface ScoreParts {
   duration: number;
@@ -78,4 +83,8 @@ export function getSessionSpan({ sessionStartAt, sessionEndAt }: Night): Interva
 /** The interval of an active night is empty. */
 export function getNightInterval({ startAt, endAt }: Night): Interval {
   return { startAt, endAt: endAt ?? startAt };
+}
+
+export function hasNightChanged(night: Night, changes: Partial<Night>): boolean {
+  return JSON.stringify({ ...night, ...changes }) !== JSON.stringify(night);
 }

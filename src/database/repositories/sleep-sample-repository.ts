@@ -1,0 +1,84 @@
+import { and, between, gte, inArray, lte } from 'drizzle-orm';
+
+import type { SleepSample } from '../../domain/sleep/health-samples';
+import { containsInterval, getSpan } from '../../domain/time/intervals';
+import type { Interval } from '../../domain/time/timestamp';
+import type { Transaction } from '../database';
+import { sleepSamplesTable } from '../schema/health';
+import { deletedIntervalsTable } from '../schema/nights';
+import { splitIntoBatches } from '../split-into-batches';
+
+const { id, stage, source, startAt, endAt } = sleepSamplesTable;
+
+export async function listSleepSamples(
+  transaction: Transaction,
+  interval: Interval,
+): Promise<Omit<SleepSample, 'id'>[]> {
+  const rows = await transaction
+    .select({ stage, source, startAt, endAt })
+    .from(sleepSamplesTable)
+    .where(and(gte(endAt, interval.startAt), lte(startAt, interval.endAt)));
+  return rows.map((row) => ({ ...row, type: 'sleep' }));
+}
+
+export async function filterUnstoredSamples(
+  transaction: Transaction,
+  samples: readonly SleepSample[],
+): Promise<SleepSample[]> {
+  const storedIds = new Set<string>();
+  for (const ids of splitIntoBatches(samples.map((sample) => sample.id))) {
+    const rows = await transaction.select({ id }).from(sleepSamplesTable).where(inArray(id, ids));
+    for (const row of rows) storedIds.add(row.id);
+  }
+  return samples.filter((sample) => !storedIds.has(sample.id));
+}
+
+/** Skips samples that are stored already, and those of a deleted night. */
+export async function insertSleepSamples(
+  transaction: Transaction,
+  samples: readonly SleepSample[],
+): Promise<void> {
+  if (samples.length === 0) return;
+  const deletedIntervals = await listDeletedIntervals(transaction, getSpan(samples));
+  const keptSamples = samples.filter(
+    (sample) => !deletedIntervals.some((interval) => containsInterval(interval, sample)),
+  );
+  for (const batch of splitIntoBatches(keptSamples)) {
+    await transaction.insert(sleepSamplesTable).values(batch).onConflictDoNothing();
+  }
+}
+
+/** Returns the intervals of the samples that were stored. */
+export async function deleteSleepSamples(
+  transaction: Transaction,
+  sampleIds: readonly string[],
+): Promise<Interval[]> {
+  const intervals: Interval[] = [];
+  for (const ids of splitIntoBatches(sampleIds)) {
+    const deletion = transaction.delete(sleepSamplesTable).where(inArray(id, ids));
+    intervals.push(...(await deletion.returning({ startAt, endAt })));
+  }
+  return intervals;
+}
+
+/** Deletes the samples inside `interval`, and keeps them from being stored again. */
+export async function markIntervalDeleted(
+  transaction: Transaction,
+  interval: Interval,
+): Promise<void> {
+  await transaction.insert(deletedIntervalsTable).values(interval);
+  await transaction
+    .delete(sleepSamplesTable)
+    .where(and(between(endAt, interval.startAt, interval.endAt), gte(startAt, interval.startAt)));
+}
+
+export function listDeletedIntervals(
+  transaction: Transaction,
+  interval: Interval,
+): Promise<Interval[]> {
+  const table = deletedIntervalsTable;
+  return transaction
+    .select()
+    .from(table)
+    .where(and(gte(table.endAt, interval.startAt), lte(table.startAt, interval.endAt)));
+}

@@ -1,0 +1,27 @@
+import { calculateSum } from '../math/statistics';
+import type { Night } from '../sleep/night';
+import type { LocalDate } from '../time/local-time';
+
+export const DEBT_NIGHT_COUNT = 14;
+
+/** Texts call a night short from this deficit on. */
+export const SHORT_NIGHT_DEFICIT_MIN = 60;
+
+export interface SleepDebt {
+  debtMin: number;
+  /** One for each counted night, oldest first. */
+  deficits: { wakeDate: LocalDate; deficitMin: number }[];
+}
+
+/** `completeNights` is oldest first. */
+export function calculateSleepDebt(completeNights: readonly Night[], goalMin: number): SleepDebt {
+  const deficits = completeNights
+    .slice(-DEBT_NIGHT_COUNT)
+    .map((night) => ({ wakeDate: night.wakeDate, deficitMin: getDeficitMin(night, goalMin) }));
+  return { debtMin: calculateSum(deficits.map(({ deficitMin }) => deficitMin)), deficits };
+}
+
+/** A long night does not repay a short one. */
+export function getDeficitMin({ asleepMin }: Night, goalMin: number): number {
+  return Math.max(0, goalMin - asleepMin);
+}
