@@ -20,4 +20,30 @@ const nodeProject = {
   sandboxInjectedGlobals: ['Math'],
 };
 
-module.exports = { projects: [nodeProject], testTimeout: TEST_TIMEOUT_MS };
+/** Packages that ship untranspiled code, by name prefix. */
+const TRANSFORMED_PACKAGES = [
+  '@expo',
+  '@react-native',
+  '@shopify',
+  'expo',
+  'lucide-react-native',
+  'nanoevents',
+  'react-error-boundary',
+  'react-native',
+  'sonner-native',
+  'standard-navigation',
+];
+
+/** Screen and component tests: `*.test.tsx`, on the iOS code path of React Native. */
+const uiProject = {
+  displayName: 'ui',
+  preset: 'jest-expo/ios',
+  testEnvironment: '<rootDir>/dev/testing/ui-environment.js',
+  testMatch: ['<rootDir>/{src,dev}/**/*.test.tsx'],
+  setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/react-native-skia/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/dev/testing/ui-setup.js'],
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+};
+
+module.exports = { projects: [nodeProject, uiProject], testTimeout: TEST_TIMEOUT_MS };

@@ -71,7 +71,7 @@ export function ChoiceSheet<Value>({
       onRequestClose={hideSheet}
       onDismiss={handleDismiss}
     >
-      <View onAccessibilityEscape={hideSheet} style={[styles.scrim, { paddingTop: insets.top }]}>
+      <View onAccessibilityEscape={hideSheet} style={styles.scrim}>
         <Pressable aria-hidden tabIndex={-1} onPress={hideSheet} style={StyleSheet.absoluteFill} />
         <Animated.View style={[styles.panel, slideStyle]}>
           <SheetHeader title={title} titleVariant="summaryTitle" onClose={hideSheet} />
@@ -129,7 +129,7 @@ function ChoiceRow({ option, isSelected, onPress }: ChoiceRowProps): ReactNode {
 const styles = StyleSheet.create({
   scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
   panel: {
-    flexShrink: 1,
+    maxHeight: '90%',
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.sheet,

@@ -11,7 +11,7 @@ import type { ScoreParts } from '../domain/sleep/night';
 
 const RING_METRICS = {
   large: { diameter: 128, strokeWidth: 8, textVariant: 'displayMedium' },
-  medium: { diameter: 68, strokeWidth: 5, textVariant: 'displaySmall' },
+  medium: { diameter: 68, strokeWidth: 5, textVariant: 'summaryTitle' },
   small: { diameter: 44, strokeWidth: 3, textVariant: 'bodySerif' },
 } as const;
 

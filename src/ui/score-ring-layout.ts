@@ -1,12 +1,10 @@
 import { calculateSum } from '../domain/math/statistics';
-import { SCORE_WEIGHTS } from '../domain/scoring/sleep-score';
+import { SCORE_PART_NAMES, SCORE_WEIGHTS, type ScorePartName } from '../domain/scoring/sleep-score';
 import type { ScoreParts } from '../domain/sleep/night';
-
-const PART_ORDER = ['duration', 'balance', 'efficiency', 'biometrics'] as const;
 
 /** Lengths are along the ring, clockwise from the top. */
 export interface ScoreArc {
-  part: keyof ScoreParts;
+  part: ScorePartName;
   startOffset: number;
   trackLength: number;
   filledLength: number;
@@ -18,7 +16,7 @@ export function layOutScoreArcs(
   circumference: number,
   gapLength: number,
 ): ScoreArc[] {
-  const presentParts = PART_ORDER.flatMap((part) => {
+  const presentParts = SCORE_PART_NAMES.flatMap((part) => {
     const value = parts[part];
     return value === null ? [] : [{ part, value, weight: SCORE_WEIGHTS[part] }];
   });

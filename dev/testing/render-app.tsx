@@ -1,0 +1,49 @@
+import { act, render, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { createTestPhone } from './test-phone';
+import { iosNativeControls } from '../../src/adapters/ios-native-controls';
+import { App } from '../../src/App';
+import type { Entitlement } from '../../src/domain/subscription/entitlement';
+import { AppRuntime } from '../../src/services/app-runtime';
+import type { Services } from '../../src/services/create-services';
+import type { SimulatedPhone } from '../fakes/simulated-phone';
+
+const FIRST_RENDER_TIMEOUT_MS = 30_000;
+
+export interface RenderedApp {
+  phone: SimulatedPhone;
+  services: Services;
+  /** Runs `action`, and waits until the services are idle and React has rendered. */
+  runAction: (action: () => unknown) => Promise<void>;
+  openPath: (path: string) => Promise<void>;
+}
+
+/** Launches and renders the app on `phone`, whatever its state. */
+export async function renderLaunch(phone: SimulatedPhone): Promise<AppRuntime> {
+  const runtime = new AppRuntime(phone.launchProcess());
+  await runtime.launch();
+  await phone.clock.waitForIdle();
+  render(<App runtime={runtime} nativeControls={iosNativeControls} />);
+  await act(() => phone.clock.waitForIdle());
+  await screen.findAllByRole('button', {}, { timeout: FIRST_RENDER_TIMEOUT_MS });
+  return runtime;
+}
+
+/** Renders the app on a new phone, past onboarding and on the Tonight tab. */
+export async function renderApp(entitlement: Entitlement = 'active'): Promise<RenderedApp> {
+  const phone = await createTestPhone();
+  phone.billing.setEntitlement(entitlement);
+  const state = (await renderLaunch(phone)).store.getState();
+  if (state.status !== 'ready') throw new Error(`The runtime's status is ${state.status}.`);
+
+  const runAction = (action: () => unknown): Promise<void> =>
+    act(async () => {
+      await action();
+      await phone.clock.waitForIdle();
+    });
+
+  const { services } = state;
+  await runAction(() => services.settings.updateSettings({ isOnboarded: true }));
+  return { phone, services, runAction, openPath: (path) => runAction(() => router.navigate(path)) };
+}
