@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { mirrorAudio } from './mirror-audio';
 import { waitForMacrotask } from './wait-for-macrotask';
 import { getDeviceTimeZone } from '../../src/adapters/device-time-zone';
 import { createSqliteConnection } from '../../src/adapters/sqlite-connection';
@@ -70,6 +71,7 @@ export class DevSession {
 
   /** Launches the app and starts the clock. */
   start(): void {
+    mirrorAudio(this.phone);
     void this.store.getState().runtime.launch();
     void this.runClock();
   }

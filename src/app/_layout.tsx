@@ -1,4 +1,3 @@
-export { RenderErrorScreen as ErrorBoundary } from '../features/shell/RenderErrorScreen';
 export { RootLayout as default } from '../features/shell/RootLayout';
 
 /** Puts the tabs under a deep-linked route, so that Back has a destination. */

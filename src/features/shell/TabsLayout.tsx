@@ -5,6 +5,7 @@ import Lamp from 'lucide-react-native/icons/lamp';
 import Moon from 'lucide-react-native/icons/moon';
 import type { ReactNode } from 'react';
 
+import { ScreenErrorBoundary } from './ScreenErrorBoundary';
 import { TabBar } from './TabBar';
 import { Icon } from '../../ui/Icon';
 import { colors } from '../../ui/theme';
@@ -22,7 +23,11 @@ const TABS = [
 export function TabsLayout(): ReactNode {
   return (
     <HasTabBarContext value>
-      <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      <Tabs
+        tabBar={(props) => <TabBar {...props} />}
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
+      >
         {TABS.map(({ name, title, icon }) => (
           <Tabs.Screen
             key={name}

@@ -7,8 +7,9 @@ import { Toaster } from 'sonner-native';
 
 import { useServices } from '../../state/use-services';
 import { Icon } from '../../ui/Icon';
-import { colors, radii, typography } from '../../ui/theme';
+import { colors, radii, sizes, spacing, typography } from '../../ui/theme';
 import { showErrorToast } from '../../ui/toasts';
+import { useScreenInsets } from '../../ui/use-screen-insets';
 
 const MAX_FONT_SCALE = 1.6;
 
@@ -32,6 +33,8 @@ const WRITE_FAILURE_DESCRIPTIONS = {
 /** Shows toasts, except on the bedside screen, where their light could wake the sleeper. */
 export function ToastHost(): ReactNode {
   const { database } = useServices();
+  // Below the toolbar, so that a toast never covers Back or Close.
+  const offset = useScreenInsets().top + sizes.touchTarget + spacing.xs;
   const isBedside = usePathname() === '/bedside';
 
   useEffect(
@@ -46,6 +49,7 @@ export function ToastHost(): ReactNode {
   return (
     <Toaster
       theme="dark"
+      offset={offset}
       icons={ICONS}
       toastOptions={TOAST_OPTIONS}
       maxFontSizeMultiplier={MAX_FONT_SCALE}

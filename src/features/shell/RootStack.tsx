@@ -1,0 +1,54 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { ScreenErrorBoundary } from './ScreenErrorBoundary';
+import { useNativeControls } from '../../state/use-native-controls';
+import { useSettings } from '../../state/use-settings';
+import { motion } from '../../ui/theme';
+
+const PUSHED_ROUTES = ['recipe/[id]', 'night/[id]', 'reports', 'report/[id]', 'settings'];
+const SHEET_ROUTES = ['sound', 'alarm', 'readiness', 'privacy'];
+
+export function RootStack(): ReactNode {
+  const { SheetContainer } = useNativeControls();
+  const { isOnboarded } = useSettings();
+  const isMotionReduced = useReducedMotion();
+
+  return (
+    <Stack
+      screenOptions={{
+        headerShown: false,
+        animation: isMotionReduced ? 'fade' : 'default',
+        animationDuration: motion.crossFadeMs,
+      }}
+      screenLayout={({ route, children }) => {
+        const screen = <ScreenErrorBoundary>{children}</ScreenErrorBoundary>;
+        return SHEET_ROUTES.includes(route.name) ? (
+          <SheetContainer>{screen}</SheetContainer>
+        ) : (
+          screen
+        );
+      }}
+    >
+      <Stack.Protected guard={isOnboarded}>
+        <Stack.Screen name="(tabs)" options={{ animation: 'fade' }} />
+        {PUSHED_ROUTES.map((name) => (
+          <Stack.Screen key={name} name={name} />
+        ))}
+        {SHEET_ROUTES.map((name) => (
+          <Stack.Screen key={name} name={name} options={{ presentation: 'modal' }} />
+        ))}
+        <Stack.Screen name="paywall" options={{ presentation: 'fullScreenModal' }} />
+        <Stack.Screen name="bedside" options={{ animation: 'fade', gestureEnabled: false }} />
+        <Stack.Screen
+          name="ringing"
+          options={{ presentation: 'fullScreenModal', animation: 'fade' }}
+        />
+      </Stack.Protected>
+      <Stack.Protected guard={!isOnboarded}>
+        <Stack.Screen name="onboarding" options={{ animation: 'fade' }} />
+      </Stack.Protected>
+    </Stack>
+  );
+}

@@ -1,0 +1,49 @@
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+
+import { useServices } from '../../state/use-services';
+import { useSettings } from '../../state/use-settings';
+
+interface RouteGuards {
+  isOnboarded: boolean;
+  isNightActive: boolean;
+  /** The alarm rings or is snoozed. */
+  isAlarmActive: boolean;
+}
+
+/**
+ * Opens the screens that follow the services' state, whether a tap, the watch or a restart changed
+ * it. Returns the guards with which the stack closes them again.
+ */
+export function useAutomaticNavigation(): RouteGuards {
+  const { nightController, alarmController, notifier } = useServices();
+  const { isOnboarded } = useSettings();
+  const isNightActive = useStore(nightController.store, ({ night }) => night !== null);
+  const isAlarmActive = useStore(alarmController.store, ({ phase }) => phase !== 'idle');
+  const nightPath = useStore(nightController.store, ({ night, endedNight }) => {
+    if (night) return '/bedside';
+    return endedNight && endedNight.reason !== 'automatic' ? `/night/${endedNight.nightId}` : null;
+  });
+
+  useEffect(() => {
+    if (!isOnboarded || nightPath === null) return;
+    if (router.canDismiss()) router.dismissAll();
+    router.navigate(nightPath);
+  }, [isOnboarded, nightPath]);
+
+  // Also runs after the effect above, which dismisses the ringing screen with all others.
+  useEffect(() => {
+    if (isOnboarded && isAlarmActive) router.navigate('/ringing');
+  }, [isOnboarded, isAlarmActive, nightPath]);
+
+  useEffect(
+    () =>
+      notifier.subscribeToTaps((path) => {
+        if (alarmController.store.getState().phase === 'idle') router.navigate(path);
+      }),
+    [notifier, alarmController],
+  );
+
+  return { isOnboarded, isNightActive, isAlarmActive };
+}
