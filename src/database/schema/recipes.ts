@@ -3,6 +3,7 @@ import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core
 import { nightsTable } from './nights';
 import type { DeviceRole } from '../../domain/devices/device';
 import type { ActionReason, ActionResult } from '../../domain/recipes/action-log';
+import type { AutomationState } from '../../domain/recipes/automation-state';
 import type { ActionAttribute, ActionUnit, TriggerStage } from '../../domain/recipes/recipe';
 
 export const recipesTable = sqliteTable('recipes', {
@@ -57,5 +58,5 @@ export const actionLogTable = sqliteTable(
 /** One row with what the automation needs to continue after a restart. It is never queried. */
 export const automationStateTable = sqliteTable('automation_state', {
   id: integer().primaryKey(),
-  state: text({ mode: 'json' }).notNull(),
+  state: text({ mode: 'json' }).$type<AutomationState>().notNull(),
 });

@@ -1,4 +1,5 @@
-import type { CharacteristicWrite } from '../devices/device';
+import type { CharacteristicWrite, DeviceState } from '../devices/device';
+import type { ActionLogEntry } from '../recipes/action-log';
 import type { Timestamp } from '../time/timestamp';
 
 /** HomeKit's limit for one home, the user's own scenes included. */
@@ -12,4 +13,23 @@ export interface HubScene {
   fireAt: Timestamp;
   /** The hub runs these in no defined order and with no transition. */
   writes: CharacteristicWrite[];
+}
+
+/** In the order in which they occur in a night. `awake` cannot be predicted. */
+export const HUB_TRIGGERS = ['asleep_onset', 'core', 'deep', 'rem', 'wake_window'] as const;
+export type HubTrigger = (typeof HUB_TRIGGERS)[number];
+
+/** A scene with what the app must record once its time has passed. */
+export interface PlannedScene extends Omit<HubScene, 'key'> {
+  nightId: string;
+  /** The recipes of one trigger share their scenes, so that any number of recipes fits. */
+  group: HubTrigger | 'restore';
+  /** The group's `scheduled` rows. Only its first scene has them. */
+  logEntries: ActionLogEntry[];
+  /** Each thermostat and fan that the group sets, with its state before. First scene only. */
+  priorStates: Record<string, DeviceState>;
+}
+
+export interface ScheduledScene extends PlannedScene, HubScene {
+  homeId: string;
 }

@@ -35,3 +35,53 @@ export interface Recipe {
   createdAt: Timestamp;
   updatedAt: Timestamp;
 }
+
+export const MAX_NAME_LENGTH = 40;
+export const MAX_TRANSITION_SEC = 900;
+export const DEFAULT_TRANSITION_SEC = 120;
+
+/** `unit` defaults to the attribute's own: percent, °C or bool. */
+export type ActionInput = Omit<RecipeAction, 'id' | 'unit'> & { unit?: ActionUnit };
+
+/** A recipe to save or to try. `id` is `null` for a new one. */
+export interface RecipeInput extends Pick<
+  Recipe,
+  'name' | 'triggerStage' | 'enabled' | 'transitionSec'
+> {
+  id: string | null;
+  actions: ActionInput[];
+}
+
+const DEFAULT_UNITS: Record<ActionAttribute, ActionUnit> = {
+  brightness: 'percent',
+  fanSpeed: 'percent',
+  power: 'bool',
+  targetTemp: 'celsius',
+};
+
+export function buildRecipe(
+  input: RecipeInput,
+  updatedAt: Timestamp,
+  createId: () => string,
+): Recipe {
+  const { triggerStage, enabled, transitionSec } = input;
+  return {
+    id: input.id ?? createId(),
+    name: input.name.trim(),
+    triggerStage,
+    enabled,
+    transitionSec,
+    actions: input.actions.map(
+      ({ deviceId, attribute, value, unit = DEFAULT_UNITS[attribute] }) => {
+        return { id: createId(), deviceId, attribute, value, unit };
+      },
+    ),
+    createdAt: updatedAt,
+    updatedAt,
+  };
+}
+
+/** Power off and a level of 0% mean the same. No valid temperature is 0. */
+export function isOffAction({ value }: Pick<RecipeAction, 'value'>): boolean {
+  return value === 0;
+}

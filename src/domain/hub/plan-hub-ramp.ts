@@ -1,0 +1,50 @@
+import type { DeviceState } from '../devices/device';
+import { listActiveCharacteristics } from '../devices/device-state';
+import { planRamp } from '../devices/plan-ramp';
+import { type RampStep, sampleSteps } from '../devices/ramp';
+import { listStateValues } from '../devices/restore-point';
+import { isWakeAction } from '../recipes/fired-action';
+import type { DeviceTask } from '../recipes/select-recipe-actions';
+import { MINUTE_MS } from '../time/duration';
+
+/**
+ * Turns the live ramp into whole-minute steps that are safe whatever state the device is in when
+ * they run, because a scene cannot read it first. `state` is the expected one.
+ */
+export function planHubRamp(task: DeviceTask, state: DeviceState | null): RampStep[] {
+  const isWake = task.actions.some(isWakeAction);
+  if (task.device.role === 'light') {
+    // A level write could turn a dark lamp on, so a fade becomes a plain switch-off.
+    if (task.command.power === 'off') return [{ offsetMs: 0, characteristic: 'power', value: 0 }];
+    return isWake ? planSunrise(task, state) : [];
+  }
+  if (!state) return [];
+
+  const steps = sampleSteps(listLiveSteps(task, state), MINUTE_MS);
+  // The restore leaves out the wake window's devices, so their values are set in any case.
+  return isWake && steps.length === 0 ? listStateSteps(task.device, state) : steps;
+}
+
+/** The writes that put a thermostat or fan into `state` in any order. */
+export function listStateSteps(device: DeviceTask['device'], state: DeviceState): RampStep[] {
+  const characteristics = listActiveCharacteristics(device, state).filter(
+    (characteristic) => device.role !== 'thermostat' || characteristic !== 'power',
+  );
+  return listStateValues(state)
+    .filter(({ characteristic }) => characteristics.includes(characteristic))
+    .map((write) => ({ ...write, offsetMs: 0 }));
+}
+
+/** The writes of a scene have no order, so the minimum level, power and the rise get one each. */
+function planSunrise(task: DeviceTask, state: DeviceState | null): RampStep[] {
+  const steps = listLiveSteps(task, { ...state, power: 0 }).map((step, index) => ({
+    ...step,
+    offsetMs: Math.max(step.offsetMs, Math.min(index, 2) * MINUTE_MS),
+  }));
+  return sampleSteps(steps, MINUTE_MS);
+}
+
+function listLiveSteps({ device, command }: DeviceTask, state: DeviceState): RampStep[] {
+  const plan = planRamp(device, state, command);
+  return plan.type === 'ramp' ? plan.steps : [];
+}

@@ -1,0 +1,61 @@
+import type { PlannedScene } from './hub-scene';
+import { addExpectedWrites, findRestorePoint } from '../devices/restore-point';
+import { addUnique, type AutomationState, updateProgress } from '../recipes/automation-state';
+import { removeRestorePoints } from '../recipes/automation-transitions';
+import type { Timestamp } from '../time/timestamp';
+
+/**
+ * The hub reports nothing, so a scene whose time has passed counts as its recipes' firing and as
+ * a write to its devices.
+ */
+export function recordFiredScenes(state: AutomationState, now: Timestamp): AutomationState {
+  const firedScenes = state.hubScenes.filter((scene) => scene.fireAt <= now);
+  if (firedScenes.length === 0) return state;
+  const hubScenes = state.hubScenes.filter((scene) => scene.fireAt > now);
+  return firedScenes
+    .sort((first, second) => first.fireAt - second.fireAt)
+    .reduce((next, scene) => recordWrites(recordSceneFiring(next, scene), scene), {
+      ...state,
+      hubScenes,
+    });
+}
+
+function recordSceneFiring(state: AutomationState, scene: PlannedScene): AutomationState {
+  const { group, logEntries, writes } = scene;
+  const powerOnWrites = writes.filter(
+    ({ characteristic, value }) => characteristic === 'power' && value === 1,
+  );
+  const wakeEntries = group === 'wake_window' ? logEntries : [];
+  return updateProgress(state, scene.nightId, (progress) => ({
+    lastFiringTimes: {
+      ...progress.lastFiringTimes,
+      ...Object.fromEntries(logEntries.map(({ recipeId, at }) => [recipeId, at])),
+    },
+    wakeDeviceIds: addUnique(
+      progress.wakeDeviceIds,
+      wakeEntries.map(({ deviceId }) => deviceId),
+    ),
+    hubStartedGroups: addUnique(progress.hubStartedGroups, [group]),
+    hubCancelledDeviceIds: logEntries.length > 0 ? [] : progress.hubCancelledDeviceIds,
+    hubPoweredDeviceIds: addUnique(
+      progress.hubPoweredDeviceIds,
+      powerOnWrites.map(({ deviceId }) => deviceId),
+    ),
+  }));
+}
+
+function recordWrites(state: AutomationState, scene: PlannedScene): AutomationState {
+  const writtenDeviceIds = scene.writes.map(({ deviceId }) => deviceId);
+  if (scene.group === 'wake_window') return writtenDeviceIds.reduce(removeRestorePoints, state);
+
+  let { restorePoints } = state;
+  for (const deviceId of addUnique(writtenDeviceIds, Object.keys(scene.priorStates))) {
+    const target = { ownerId: scene.nightId, deviceId };
+    const originalState =
+      findRestorePoint(restorePoints, target)?.originalState ?? scene.priorStates[deviceId];
+    const writes = scene.writes.filter((write) => write.deviceId === deviceId);
+    if (originalState)
+      restorePoints = addExpectedWrites(restorePoints, { ...target, originalState }, writes);
+  }
+  return { ...state, restorePoints };
+}

@@ -1,0 +1,107 @@
+import { ok } from 'neverthrow';
+
+import type { ScheduledScene } from '../../domain/hub/hub-scene';
+import type { HomeHub, HubInventory } from '../../platform/home-hub';
+import type { PlatformResult } from '../../platform/platform-result';
+
+interface InstalledScene {
+  homeId: string;
+  /** `null` for a scene that the stored schedule does not list. */
+  scene: ScheduledScene | null;
+  /** False for a scene of an earlier process, which may have died before it set the trigger. */
+  isTriggerConfirmed: boolean;
+}
+
+/** Makes the hub's scenes match a schedule, with as few HomeKit calls as possible. */
+export class SceneInstaller {
+  private installedScenes = new Map<string, InstalledScene>();
+  private inventories: HubInventory[] | null = null;
+
+  constructor(private readonly homeHub: HomeHub) {}
+
+  /** Asks the hub what it holds, on the first call and after a failure or `expireInventory`. */
+  async loadInventory(storedScenes: readonly ScheduledScene[]): PlatformResult {
+    if (this.inventories) return ok();
+    return (await this.homeHub.listScenes()).map((inventories) => {
+      this.inventories = inventories;
+      this.installedScenes = new Map();
+      for (const { homeId, sceneKeys } of inventories) {
+        for (const key of sceneKeys) {
+          const scene = storedScenes.find((stored) => stored.key === key) ?? null;
+          this.installedScenes.set(key, { homeId, scene, isTriggerConfirmed: false });
+        }
+      }
+    });
+  }
+
+  expireInventory(): void {
+    this.inventories = null;
+  }
+
+  countOtherScenes(homeId: string): number {
+    return this.inventories?.find((inventory) => inventory.homeId === homeId)?.otherSceneCount ?? 0;
+  }
+
+  listInstalledScenes(): ScheduledScene[] {
+    return [...this.installedScenes.values()].flatMap(({ scene }) => scene ?? []);
+  }
+
+  /**
+   * Stops at the first failure. An obsolete scene is removed just before each new one is added, so
+   * the count stays within the limit and a lock in between leaves a nearly complete schedule.
+   */
+  async installSchedule(scenes: readonly ScheduledScene[]): PlatformResult {
+    const obsoleteKeys = [...this.installedScenes.keys()].filter(
+      (key) => !scenes.some((scene) => scene.key === key),
+    );
+    const operations: (() => PlatformResult)[] = [];
+    for (const scene of scenes) {
+      const installed = this.installedScenes.get(scene.key);
+      const replacedKeys = installed ? [] : obsoleteKeys.splice(0, 1);
+      operations.push(...replacedKeys.map((key) => () => this.removeScene(key)));
+      operations.push(() =>
+        installed ? this.updateScene(scene, installed) : this.addScene(scene),
+      );
+    }
+    // Surplus scenes go first: they belong to recipes that must not run again.
+    for (const runOperation of [
+      ...obsoleteKeys.map((key) => () => this.removeScene(key)),
+      ...operations,
+    ]) {
+      const result = await runOperation();
+      if (result.isErr()) return result;
+    }
+    return ok();
+  }
+
+  private async addScene(scene: ScheduledScene): PlatformResult {
+    const { homeId, key, fireAt, writes } = scene;
+    return (await this.homeHub.installScene(homeId, { key, fireAt, writes })).map(() =>
+      this.confirmScene(scene),
+    );
+  }
+
+  private async updateScene(scene: ScheduledScene, installed: InstalledScene): PlatformResult {
+    const isCurrent = installed.isTriggerConfirmed && installed.scene?.fireAt === scene.fireAt;
+    const result = isCurrent
+      ? ok()
+      : await this.homeHub.rescheduleScene(scene.homeId, scene.key, scene.fireAt);
+    if (result.isOk() || result.error.code !== 'not_found')
+      return result.map(() => this.confirmScene(scene));
+
+    // The scene lost its trigger, to an interrupted install or in the Home app.
+    const removal = await this.removeScene(scene.key);
+    return removal.isOk() ? this.addScene(scene) : removal;
+  }
+
+  private async removeScene(key: string): PlatformResult {
+    const installed = this.installedScenes.get(key);
+    const result = installed ? await this.homeHub.removeScene(installed.homeId, key) : ok();
+    if (result.isOk()) this.installedScenes.delete(key);
+    return result;
+  }
+
+  private confirmScene(scene: ScheduledScene): void {
+    this.installedScenes.set(scene.key, { homeId: scene.homeId, scene, isTriggerConfirmed: true });
+  }
+}
