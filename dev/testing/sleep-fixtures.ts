@@ -1,6 +1,6 @@
 import { parseTime } from './test-phone';
 import type { BiometricType, SleepSample } from '../../src/domain/sleep/health-samples';
-import type { Night } from '../../src/domain/sleep/night';
+import type { Night, NightEndReason, TrackingPeriod } from '../../src/domain/sleep/night';
 import { addDays } from '../../src/domain/time/local-time';
 import type { NewBiometricSample, NewSleepSample } from '../fakes/fake-health-store';
 
@@ -61,5 +61,22 @@ export function createNight(overrides: Partial<Night> = {}, dayOffset = 0): Nigh
     wristTemp: null,
     wristTempDelta: null,
     ...overrides,
+  };
+}
+
+export function createTrackingPeriod(
+  startTime: string,
+  endTime: string,
+  endReason: NightEndReason = 'user',
+): TrackingPeriod {
+  const id = `started-${startTime}`;
+  const endAt = parseTime(endTime);
+  return {
+    id,
+    nightId: id,
+    startAt: parseTime(startTime),
+    automaticEndAt: parseTime('14:00'),
+    endAt,
+    endReason,
   };
 }

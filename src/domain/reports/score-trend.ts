@@ -1,5 +1,6 @@
 import { spellCount } from './phrases';
 import { calculateAverage } from './week-metrics';
+import { calculateMedian } from '../math/statistics';
 import { getDeficitMin, SHORT_NIGHT_DEFICIT_MIN } from '../scoring/sleep-debt';
 import type { Night } from '../sleep/night';
 import { addDays, type LocalDate } from '../time/local-time';
@@ -52,8 +53,8 @@ function describeTrend(nights: readonly Night[]): string {
 
   const halfCount = Math.floor(nights.length / 2);
   const change =
-    calculateAverageScore(nights.slice(-halfCount)) -
-    calculateAverageScore(nights.slice(0, halfCount));
+    calculateMedianScore(nights.slice(-halfCount)) -
+    calculateMedianScore(nights.slice(0, halfCount));
   if (halfCount >= MIN_HALF_NIGHT_COUNT && Math.abs(change) >= MIN_SCORE_CHANGE) {
     return change > 0
       ? `Rising, up ${change} points lately.`
@@ -73,4 +74,9 @@ function describeTrend(nights: readonly Night[]): string {
 
 function calculateAverageScore(nights: readonly Night[]): number {
   return calculateAverage(nights, ({ score }) => score);
+}
+
+/** One bad night moves a mean, and would read as a trend. */
+function calculateMedianScore(nights: readonly Night[]): number {
+  return Math.round(calculateMedian(nights.flatMap(({ score }) => score ?? [])) ?? 0);
 }
