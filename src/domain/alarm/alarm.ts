@@ -32,7 +32,7 @@ export const DEFAULT_ALARM: Alarm = {
   enabled: false,
 };
 
-const alarmSchema = Joi.object<Alarm>({
+export const alarmSchema = Joi.object<Alarm>({
   targetTime: Joi.string().pattern(/^([01]\d|2[0-3]):[0-5]\d$/, 'HH:mm'),
   windowMin: Joi.valid(...WINDOW_LENGTHS_MIN),
   weekdays: Joi.array()
@@ -62,4 +62,14 @@ export function formatTargetTime(minuteOfDay: number): string {
 /** How long the phone waits for the watch before it rings. */
 export function getBackupDelayMs({ hapticOnly }: Pick<Alarm, 'hapticOnly'>): number {
   return hapticOnly ? HAPTIC_BACKUP_DELAY_MIN * MINUTE_MS : 0;
+}
+
+export function isSameAlarm(first: Alarm, second: Alarm): boolean {
+  return (
+    first.enabled === second.enabled &&
+    first.targetTime === second.targetTime &&
+    first.windowMin === second.windowMin &&
+    first.hapticOnly === second.hapticOnly &&
+    ALL_WEEKDAYS.every((day) => first.weekdays.includes(day) === second.weekdays.includes(day))
+  );
 }

@@ -95,14 +95,19 @@ export class AlarmController {
 
   /** Resolves after the read-back. Rejects and changes nothing when invalid or not stored. */
   async saveAlarm(alarm: Alarm): Promise<void> {
+    const { alarmScheduler, notifier } = this.dependencies;
     const error = findAlarmError(alarm);
     if (error) throw error;
-    if (alarm.enabled) await this.reconciler.systemSync.requestPermissions();
+    if (alarm.enabled) await alarmScheduler.requestPermission();
     await this.reconciler.applyChange(async (state, context) => {
       const editedState = applyAlarmEdit(state, context.alarm, { ...context, alarm });
       await this.storage.saveRecord({ alarm, state: editedState });
       return this.storage.state;
     });
+    if (alarm.enabled && this.reconciler.delivery === 'failed') {
+      await notifier.requestPermission();
+      await this.refreshAlarm();
+    }
   }
 
   /** Also resumes a night after a restart. */

@@ -45,9 +45,9 @@ interface ReconcilerOwner {
  */
 export class AlarmReconciler {
   readonly ringer: AlarmRinger;
-  readonly systemSync: SystemAlarmSync;
   delivery: AlarmDelivery = 'unknown';
   permission: Permission = 'undetermined';
+  private readonly systemSync: SystemAlarmSync;
   private readonly mutex = new Mutex();
   private readonly timer: DeadlineTimer;
 

@@ -35,12 +35,6 @@ export class SystemAlarmSync {
 
   constructor(private readonly dependencies: SystemAlarmSyncDependencies) {}
 
-  async requestPermissions(): Promise<void> {
-    const { alarmScheduler, notifier } = this.dependencies;
-    const permission = await alarmScheduler.requestPermission();
-    if (permission.unwrapOr('denied') !== 'granted') await notifier.requestPermission();
-  }
-
   async readSnapshot(): Promise<SystemSnapshot> {
     const { alarmScheduler, notifier } = this.dependencies;
     const [permission, alarmList, responses, notificationCount] = await Promise.all([
