@@ -1,7 +1,1 @@
-import type { ReactNode } from 'react';
-
-import { Sheet } from '../ui/Sheet';
-
-export default function Route(): ReactNode {
-  return <Sheet title="Alarm" />;
-}
+export { AlarmSheet as default } from '../features/alarm/AlarmSheet';

@@ -1,0 +1,80 @@
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { describeWeekdays } from './alarm-text';
+import { DeliveryNotice } from './DeliveryNotice';
+import { useSaveAlarm } from './use-save-alarm';
+import { getTargetMinuteOfDay } from '../../domain/alarm/alarm';
+import { useFormatter } from '../../state/use-formatter';
+import { openPaywall } from '../../state/use-paywall-gate';
+import { useServices } from '../../state/use-services';
+import { Artwork } from '../../ui/Artwork';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { ListRow } from '../../ui/ListRow';
+import { Separator } from '../../ui/Separator';
+import { Sheet } from '../../ui/Sheet';
+import { Switch } from '../../ui/Switch';
+import { Text } from '../../ui/Text';
+import { radii, spacing } from '../../ui/theme';
+
+/** The sheet without a subscription. An alarm that is still enabled can be switched off. */
+export function LockedAlarm(): ReactNode {
+  const alarm = useStore(useServices().alarmController.store, (state) => state.alarm);
+  const formatter = useFormatter();
+  const saveAlarm = useSaveAlarm();
+
+  return (
+    <Sheet
+      title="Smart alarm"
+      footer={<Button label="Unlock with Sleep Home Plus" onPress={() => openPaywall()} />}
+    >
+      {alarm.enabled && <DeliveryNotice />}
+      {alarm.enabled && (
+        <Card style={styles.card}>
+          <ListRow
+            icon={AlarmClock}
+            title={formatter.formatMinuteOfDay(getTargetMinuteOfDay(alarm))}
+            subtitle={describeWeekdays(alarm.weekdays, formatter)}
+            trailing={
+              <Switch
+                label="Alarm"
+                value
+                onChange={() => saveAlarm({ ...alarm, enabled: false })}
+              />
+            }
+          />
+          <Separator />
+          <Text variant="note" style={styles.note}>
+            Your subscription has ended. This alarm still rings on time, but no longer early in
+            light sleep.
+          </Text>
+        </Card>
+      )}
+      <View style={styles.artwork}>
+        <Artwork name="sky-dawn" />
+      </View>
+      <Text variant="summaryTitle" role="heading" style={styles.title}>
+        Wake in light sleep
+      </Text>
+      <Text>
+        Choose a window of up to 30 minutes. Sleep Home rings when you’re sleeping lightly, and by
+        your set time at the latest: aloud, or with a silent tap on your wrist.
+      </Text>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: 0, marginBottom: spacing.md },
+  note: { marginTop: spacing.sm },
+  artwork: {
+    aspectRatio: 4 / 3,
+    justifyContent: 'flex-end',
+    overflow: 'hidden',
+    borderRadius: radii.card,
+  },
+  title: { marginTop: spacing.lg, marginBottom: spacing.xs },
+});

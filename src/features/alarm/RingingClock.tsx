@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useCurrentMinute } from '../../state/use-current-minute';
+import { useFormatter } from '../../state/use-formatter';
+import { Text } from '../../ui/Text';
+import { bedsideColors, colors } from '../../ui/theme';
+
+/** Larger text would reach the bright horizon of a small phone, where it loses its contrast. */
+const MAX_FONT_SCALE = 1.3;
+
+interface RingingClockProps {
+  message: string;
+  isDimmed: boolean;
+}
+
+export function RingingClock({ message, isDimmed }: RingingClockProps): ReactNode {
+  const formatter = useFormatter();
+  const now = useCurrentMinute();
+
+  return (
+    <View>
+      <Text
+        align="center"
+        color={isDimmed ? bedsideColors.text : colors.onImage}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
+        {formatter.formatDateAt(now, 'long')}
+      </Text>
+      <Text
+        variant="ringingClock"
+        align="center"
+        color={isDimmed ? bedsideColors.clock : colors.primary}
+        aria-label={formatter.formatTime(now)}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={styles.clock}
+      >
+        {formatter.formatShortTime(now)}
+      </Text>
+      <Text
+        variant="summaryTitle"
+        role="heading"
+        align="center"
+        color={isDimmed ? bedsideColors.text : colors.primary}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ clock: { fontVariant: ['proportional-nums'] } });
