@@ -1,0 +1,12 @@
+import type { NightServices } from './night-services';
+import type { AutomationConditions } from '../../domain/recipes/night-session';
+
+export function getAutomationConditions({
+  alarmController,
+  healthAccess,
+}: NightServices): AutomationConditions {
+  return {
+    hasHealthData: healthAccess.store.getState().access !== 'no_data',
+    wakeWindow: alarmController.store.getState().nightWindow,
+  };
+}
