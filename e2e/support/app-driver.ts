@@ -127,8 +127,8 @@ export class AppDriver {
 
   private async completeOnboarding(): Promise<void> {
     await this.evaluate(async ({ services }) => {
-      await services.healthAccess?.requestAccess();
-      await services.deviceRegistry?.requestAccess();
+      await services.healthAccess.requestAccess();
+      await services.deviceRegistry.requestAccess();
       await services.settings.updateSettings({ isOnboarded: true });
     });
     await this.page.getByRole('tab', { name: 'Tonight' }).waitFor();

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { ScreenErrorBoundary } from './ScreenErrorBoundary';
+import { useAutomaticNavigation } from './use-automatic-navigation';
 import { useNativeControls } from '../../state/use-native-controls';
-import { useSettings } from '../../state/use-settings';
 import { motion } from '../../ui/theme';
 
 const PUSHED_ROUTES = ['recipe/[id]', 'night/[id]', 'reports', 'report/[id]', 'settings'];
@@ -12,7 +12,7 @@ const SHEET_ROUTES = ['sound', 'alarm', 'readiness', 'privacy'];
 
 export function RootStack(): ReactNode {
   const { SheetContainer } = useNativeControls();
-  const { isOnboarded } = useSettings();
+  const { isOnboarded, isNightActive, isAlarmActive } = useAutomaticNavigation();
   const isMotionReduced = useReducedMotion();
 
   return (
@@ -40,11 +40,15 @@ export function RootStack(): ReactNode {
           <Stack.Screen key={name} name={name} options={{ presentation: 'modal' }} />
         ))}
         <Stack.Screen name="paywall" options={{ presentation: 'fullScreenModal' }} />
-        <Stack.Screen name="bedside" options={{ animation: 'fade', gestureEnabled: false }} />
-        <Stack.Screen
-          name="ringing"
-          options={{ presentation: 'fullScreenModal', animation: 'fade' }}
-        />
+        <Stack.Protected guard={isNightActive}>
+          <Stack.Screen name="bedside" options={{ animation: 'fade', gestureEnabled: false }} />
+        </Stack.Protected>
+        <Stack.Protected guard={isAlarmActive}>
+          <Stack.Screen
+            name="ringing"
+            options={{ presentation: 'fullScreenModal', animation: 'fade' }}
+          />
+        </Stack.Protected>
       </Stack.Protected>
       <Stack.Protected guard={!isOnboarded}>
         <Stack.Screen name="onboarding" options={{ animation: 'fade' }} />

@@ -1,4 +1,5 @@
-import { router } from 'expo-router';
+import { router, useNavigationContainerRef } from 'expo-router';
+import { StackActions } from 'expo-router/react-navigation';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
@@ -18,6 +19,7 @@ interface RouteGuards {
  */
 export function useAutomaticNavigation(): RouteGuards {
   const { nightController, alarmController, notifier } = useServices();
+  const navigation = useNavigationContainerRef();
   const { isOnboarded } = useSettings();
   const isNightActive = useStore(nightController.store, ({ night }) => night !== null);
   const isAlarmActive = useStore(alarmController.store, ({ phase }) => phase !== 'idle');
@@ -28,9 +30,10 @@ export function useAutomaticNavigation(): RouteGuards {
 
   useEffect(() => {
     if (!isOnboarded || nightPath === null) return;
-    if (router.canDismiss()) router.dismissAll();
+    // Unlike `router.dismissAll`, this also succeeds when a guard has just closed the last screen.
+    if (navigation.isReady()) navigation.dispatch(StackActions.popTo('(tabs)'));
     router.navigate(nightPath);
-  }, [isOnboarded, nightPath]);
+  }, [isOnboarded, nightPath, navigation]);
 
   // Also runs after the effect above, which dismisses the ringing screen with all others.
   useEffect(() => {
