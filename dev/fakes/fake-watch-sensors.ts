@@ -19,7 +19,7 @@ export class FakeWatchSensors {
   ) {}
 
   setSignals({ heartRate, motion }: WatchSignals, deliveryIntervalSec: number): void {
-    this.unsentSignals = { heartRate: sortByTime(heartRate), motion: sortByTime(motion) };
+    this.unsentSignals = { heartRate: sortNewestFirst(heartRate), motion: sortNewestFirst(motion) };
     this.deliveryIntervalSec = deliveryIntervalSec;
     this.scheduleDelivery();
   }
@@ -34,7 +34,7 @@ export class FakeWatchSensors {
   private scheduleDelivery(): void {
     this.cancelTimer?.();
     const { heartRate, motion } = this.unsentSignals;
-    const nextReadingAt = Math.min(heartRate[0]?.at ?? Infinity, motion[0]?.at ?? Infinity);
+    const nextReadingAt = Math.min(heartRate.at(-1)?.at ?? Infinity, motion.at(-1)?.at ?? Infinity);
     if (this.nightStartAt === null || nextReadingAt === Infinity) return;
 
     const intervalMs = this.deliveryIntervalSec * SECOND_MS;
@@ -48,14 +48,16 @@ export class FakeWatchSensors {
   }
 }
 
-function sortByTime<Reading extends { at: Timestamp }>(readings: readonly Reading[]): Reading[] {
-  return [...readings].sort((first, second) => first.at - second.at);
+function sortNewestFirst<Reading extends { at: Timestamp }>(
+  readings: readonly Reading[],
+): Reading[] {
+  return [...readings].sort((first, second) => second.at - first.at);
 }
 
+/** Returns the removed readings in time order. */
 function removeUpTo<Reading extends { at: Timestamp }>(
-  sortedReadings: Reading[],
+  newestFirst: Reading[],
   endAt: Timestamp,
 ): Reading[] {
-  const laterIndex = sortedReadings.findIndex(({ at }) => at > endAt);
-  return sortedReadings.splice(0, laterIndex === -1 ? sortedReadings.length : laterIndex);
+  return newestFirst.splice(newestFirst.findLastIndex(({ at }) => at > endAt) + 1).reverse();
 }

@@ -1,12 +1,11 @@
-import { and, gte, lt } from 'drizzle-orm';
+import { and, gte, lt, sql } from 'drizzle-orm';
 
 import type { Interval, Timestamp } from '../../domain/time/timestamp';
 import type { WatchSignals } from '../../domain/watch/watch-message';
 import type { Transaction } from '../database';
 import { watchSignalsTable } from '../schema/watch';
-import { splitIntoBatches } from '../split-into-batches';
 
-type SignalRow = typeof watchSignalsTable.$inferSelect;
+type SignalRow = [at: Timestamp, type: keyof WatchSignals, value: number];
 
 /** Returns the readings in `interval`, in time order. */
 export async function listWatchSignals(
@@ -17,7 +16,7 @@ export async function listWatchSignals(
     .select()
     .from(watchSignalsTable)
     .where(and(gte(watchSignalsTable.at, startAt), lt(watchSignalsTable.at, endAt)));
-  return convertToSignals(rows);
+  return convertToSignals(rows.map(({ at, type, value }) => [at, type, value]));
 }
 
 /** Returns the readings that were not stored before, in time order. */
@@ -25,12 +24,14 @@ export async function insertWatchSignals(
   transaction: Transaction,
   deliveries: readonly WatchSignals[],
 ): Promise<WatchSignals> {
-  const newRows: SignalRow[] = [];
-  for (const rows of splitIntoBatches(deliveries.flatMap(convertToRows))) {
-    const insert = transaction.insert(watchSignalsTable).values(rows);
-    newRows.push(...(await insert.onConflictDoNothing().returning()));
-  }
-  return convertToSignals(newRows);
+  if (deliveries.length === 0) return convertToSignals([]);
+  // This runs every 30 s. Drizzle's builder is slow per value, so the rows are one JSON parameter.
+  const insert = sql`insert into "watch_signals" (at, type, value)
+    select value ->> 0, value ->> 1, value ->> 2
+    from json_each(${JSON.stringify(deliveries.flatMap(convertToRows))})
+    where true on conflict do nothing
+    returning at, type, value`;
+  return convertToSignals(await transaction.values<SignalRow>(insert));
 }
 
 export async function deleteWatchSignalsBefore(
@@ -42,14 +43,14 @@ export async function deleteWatchSignalsBefore(
 
 function convertToRows({ heartRate, motion }: WatchSignals): SignalRow[] {
   return [
-    ...heartRate.map(({ at, bpm }): SignalRow => ({ at, type: 'heartRate', value: bpm })),
-    ...motion.map(({ at, motionPeakG }): SignalRow => ({ at, type: 'motion', value: motionPeakG })),
+    ...heartRate.map(({ at, bpm }): SignalRow => [at, 'heartRate', bpm]),
+    ...motion.map(({ at, motionPeakG }): SignalRow => [at, 'motion', motionPeakG]),
   ];
 }
 
 function convertToSignals(rows: SignalRow[]): WatchSignals {
   const signals: WatchSignals = { heartRate: [], motion: [] };
-  for (const { at, type, value } of rows.sort((first, second) => first.at - second.at)) {
+  for (const [at, type, value] of rows.sort(([firstAt], [secondAt]) => firstAt - secondAt)) {
     if (type === 'heartRate') signals.heartRate.push({ at, bpm: value });
     else signals.motion.push({ at, motionPeakG: value });
   }

@@ -41,8 +41,8 @@ export interface CommandMessage extends Envelope {
   type: 'command';
   command: WatchCommand;
   /**
-   * The alarm target that `stopAlarm` stopped or `endNight` skipped. It is the only field that the
-   * phone's Swift reads, to swap the system alarms while JavaScript is suspended.
+   * The alarm target that `stopAlarm` stopped or `endNight` skipped. The phone's Swift reads it too,
+   * to swap the system alarms while JavaScript is suspended.
    */
   dismissedTargetAt: Timestamp | null;
 }
