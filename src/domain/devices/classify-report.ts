@@ -1,5 +1,16 @@
-import { CHARACTERISTICS, type CharacteristicWrite, type Device, type DeviceState } from './device';
-import { isSameValue, listActiveCharacteristics } from './device-state';
+import {
+  type Characteristic,
+  CHARACTERISTICS,
+  type CharacteristicWrite,
+  type Device,
+  type DeviceState,
+} from './device';
+import {
+  getDeviceValue,
+  isSameValue,
+  listActiveCharacteristics,
+  listSetpoints,
+} from './device-state';
 import { SECOND_MS } from '../time/duration';
 import type { Timestamp } from '../time/timestamp';
 
@@ -56,13 +67,33 @@ export function classifyReport(report: DeviceReport): ReportClassification {
       expectedWrites = expectedWrites.filter(
         (write) => write !== cause && !(isCandidate(write) && write.at < cause.at),
       );
+      const isOutdated = expectedWrites.some(isCandidate);
       if (cause.origin === 'hub') sources.add('hub');
-      else state[characteristic] = knownState[characteristic];
-    } else if (!isReported(knownState[characteristic])) {
-      if (listActiveCharacteristics(device, state).includes(characteristic)) sources.add('manual');
+      else if (isOutdated) state[characteristic] = knownState[characteristic];
+    } else if (!isReported(knownState[characteristic]) && !isSideEffect(report, characteristic)) {
+      sources.add('manual');
     }
   }
 
   const source = (['manual', 'hub'] as const).find((name) => sources.has(name)) ?? null;
   return { state, source, expectedWrites };
+}
+
+/**
+ * Accessories also change values that are not in effect: a fan reports speed 0 once it is off, and
+ * a thermostat copies its setpoint to the characteristics of its other modes.
+ */
+function isSideEffect(report: DeviceReport, characteristic: Characteristic): boolean {
+  const { device, knownState, values, expectedWrites, now } = report;
+  const state = { ...knownState, ...values };
+  if (listActiveCharacteristics(device, state).includes(characteristic)) return false;
+  if (device.role !== 'thermostat') return true;
+
+  const ownWrites = expectedWrites.filter(
+    ({ deviceId, at }) => deviceId === device.id && at <= now,
+  );
+  const center = { value: getDeviceValue(device, state) ?? undefined };
+  return [center, ...listSetpoints(device, state), ...ownWrites].some(({ value }) =>
+    isSameValue(device, characteristic, value, values[characteristic]),
+  );
 }

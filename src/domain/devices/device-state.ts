@@ -2,8 +2,18 @@ import type { Characteristic, DeviceState, HomeService, ValueRange } from './dev
 import { convertLevelToPercent } from './value-range';
 import { calculateMean } from '../math/statistics';
 
-/** A thermostat that works in whole °F reports a written value back up to 0.28 °C away. */
-const TEMPERATURE_TOLERANCE_CELSIUS = 0.3;
+/**
+ * How far a report can be from the written value. A thermostat that works in whole °F is off by up
+ * to 0.28 °C, and a lamp with its own brightness scale by one point.
+ */
+const REPORT_TOLERANCES: Record<Characteristic, number> = {
+  power: 0,
+  brightness: 1,
+  fanSpeed: 0,
+  targetTemp: 0.3,
+  heatingThreshold: 0.3,
+  coolingThreshold: 0.3,
+};
 
 type DeviceWithRanges = Pick<HomeService, 'ranges'>;
 
@@ -38,10 +48,7 @@ export function listSetpoints(
   return state.mode === 'heat' ? heating : cooling;
 }
 
-/**
- * The characteristics that affect the room in `state`. Accessories change the others by
- * themselves: a fan may report speed 0 once it is off.
- */
+/** The characteristics that affect the room in `state`. */
 export function listActiveCharacteristics(
   device: DeviceWithRanges,
   state: DeviceState,
@@ -72,9 +79,9 @@ export function isSameValue(
   second: number | undefined,
 ): boolean {
   if (first === undefined || second === undefined) return first === second;
-  const isTemperature = !['power', 'brightness', 'fanSpeed'].includes(characteristic);
-  const halfStep = (ranges[characteristic]?.step ?? 1) / 2;
+  const difference = Math.abs(first - second);
   return (
-    Math.abs(first - second) < Math.max(halfStep, isTemperature ? TEMPERATURE_TOLERANCE_CELSIUS : 0)
+    difference <= REPORT_TOLERANCES[characteristic] ||
+    difference < (ranges[characteristic]?.step ?? 0) / 2
   );
 }

@@ -1,6 +1,7 @@
 import type { Characteristic, DeviceState } from './device';
 import type { ActionReason, ActionResult } from '../recipes/action-log';
 import { SECOND_MS } from '../time/duration';
+import type { Timestamp } from '../time/timestamp';
 
 /** Thermostats and fans are written only at multiples of this interval from a ramp's start. */
 const CLIMATE_GRID_MS = 10 * SECOND_MS;
@@ -31,8 +32,8 @@ export interface RampOutcome {
   /** Both are `null` when the device was never read. */
   startState: DeviceState | null;
   endState: DeviceState | null;
-  /** Whether any write may have taken effect. */
-  hasWritten: boolean;
+  /** Of the last write that may have taken effect, or `null` without one. */
+  lastWriteAt: Timestamp | null;
 }
 
 export function countGridSlots(transitionSec: number): number {

@@ -74,10 +74,15 @@ export function hasManualChange(device: Device, state: DeviceState, point: Resto
 
 /**
  * Returns a device to its original state at once: the sleeper is up and about to lock the phone,
- * which would stop a ramp halfway.
+ * which would stop a ramp halfway. `point` is `null` once a manual change has removed it.
  */
-export function planRestore(device: Device, state: DeviceState, point: RestorePoint): RampPlan {
-  if (hasManualChange(device, state, point)) return { type: 'skipped', reason: 'manual_change' };
+export function planRestore(
+  device: Device,
+  state: DeviceState,
+  point: RestorePoint | null,
+): RampPlan {
+  if (!point || hasManualChange(device, state, point))
+    return { type: 'skipped', reason: 'manual_change' };
 
   const { originalState } = point;
   const level = findLevelControl(device);

@@ -21,8 +21,11 @@ export function planHubRamp(task: DeviceTask, state: DeviceState | null): RampSt
   if (!state) return [];
 
   const steps = sampleSteps(listLiveSteps(task, state), MINUTE_MS);
+  const [firstStep] = steps;
   // The restore leaves out the wake window's devices, so their values are set in any case.
-  return isWake && steps.length === 0 ? listStateSteps(task.device, state) : steps;
+  if (!firstStep) return isWake ? listStateSteps(task.device, state) : [];
+  const assumesPowerOn = task.command.power === 'on' && state.power === 1;
+  return assumesPowerOn ? [{ ...firstStep, characteristic: 'power', value: 1 }, ...steps] : steps;
 }
 
 /** The writes that put a thermostat or fan into `state` in any order. */

@@ -45,7 +45,7 @@ export function planHubSchedule(input: HubScheduleInput): PlannedScene[] | null 
     APP_SCENE_LIMIT,
     Math.max(0, HOME_SCENE_LIMIT - input.otherSceneCount),
   );
-  return fitSceneLimit(scenes, sceneLimit)?.map(makeOrderIndependent) ?? null;
+  return fitSceneLimit(scenes, sceneLimit)?.map(dropSpeedsAtPowerOff) ?? null;
 }
 
 /** The rest of the groups that the hub has begun. They keep their times. */
@@ -90,14 +90,12 @@ function listRestoreWrites(
   }));
 }
 
-/** A speed turns some fans on and others not. It is therefore never paired with off, always with on. */
-function makeOrderIndependent(scene: PlannedScene): PlannedScene {
-  const writes = scene.writes.flatMap((write): CharacteristicWrite[] => {
-    if (write.characteristic !== 'fanSpeed' || setsPower(scene, write.deviceId, 1)) return [write];
-    return setsPower(scene, write.deviceId, 0)
-      ? []
-      : [write, { ...write, characteristic: 'power', value: 1 }];
-  });
+/** A speed that the hub wrote after power-off would turn some fans on again. */
+function dropSpeedsAtPowerOff(scene: PlannedScene): PlannedScene {
+  const writes = scene.writes.filter(
+    ({ deviceId, characteristic }) =>
+      characteristic !== 'fanSpeed' || !setsPower(scene, deviceId, 0),
+  );
   return { ...scene, writes };
 }
 

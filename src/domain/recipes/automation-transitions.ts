@@ -59,8 +59,8 @@ export function recordOutcome(
     ],
   }));
 
-  const { result, endState, hasWritten } = outcome;
-  const isSetByWakeRecipe = actions.some(isWakeAction) && (hasWritten || result === 'ok');
+  const { result, endState, lastWriteAt } = outcome;
+  const isSetByWakeRecipe = actions.some(isWakeAction) && (lastWriteAt !== null || result === 'ok');
   if (isSetByWakeRecipe) return removeRestorePoints(nextState, device.id);
   if (result !== 'ok' || !endState) return nextState;
   const ownPoint = findRestorePoint(state.restorePoints, { ownerId: nightId, deviceId: device.id });

@@ -16,6 +16,7 @@ import {
   planNightLightOn,
   selectNightLight,
 } from '../../domain/devices/night-light';
+import type { RampOutcome } from '../../domain/devices/ramp';
 import { MINUTE_MS } from '../../domain/time/duration';
 import type { ServiceContext } from '../service-context';
 import type { DeadlineTimer } from '../task-runner';
@@ -48,7 +49,7 @@ export class NightLight {
   }));
   private readonly offTimer: DeadlineTimer;
   private session: NightLightSession | null = null;
-  private latestRequest: RampRequest | null = null;
+  private runningRequest: RampRequest | null = null;
   private isTurningOff = false;
   private isAway = false;
 
@@ -63,11 +64,12 @@ export class NightLight {
     deviceRegistry.store.subscribe(({ devices, access }, previous) => {
       if (devices !== previous.devices || access !== previous.access) this.publishStatus();
     });
-    deviceRegistry.stateTracker.events.on('externalChange', (deviceId) =>
-      this.releaseLamp(deviceId),
-    );
+    deviceRegistry.stateTracker.events.on('externalChange', (deviceId) => {
+      // A request's own read can reveal an older change. A newer one cancels the request.
+      if (!this.runningRequest) this.releaseLamp(deviceId);
+    });
     deviceController.events.on('rampStart', (request) => {
-      if (request !== this.latestRequest) this.releaseLamp(request.deviceId);
+      if (request !== this.runningRequest) this.releaseLamp(request.deviceId);
     });
   }
 
@@ -97,37 +99,37 @@ export class NightLight {
     this.isTurningOff = true;
     this.publishStatus();
 
-    const result = await this.runRequest(lamp, (state) => planNightLightOff(lamp, state));
-
-    if (result === 'done' || lamp.isDeleted) this.releaseLamp(lamp.id);
-    else if (result === 'failed' && this.session) {
-      this.saveSession({ ...this.session, offAt: clock.now() + OFF_RETRY_DELAY_MS });
-    }
-  }
-
-  private async turnOn(lamp: Device): Promise<void> {
-    this.saveSession({
-      deviceId: lamp.id,
-      offAt: this.dependencies.clock.now() + NIGHT_LIGHT_DURATION_MS,
-    });
-    const result = await this.runRequest(lamp, () => planNightLightOn(lamp));
-    if (result === 'failed') this.releaseLamp(lamp.id);
+    const outcome = await this.runRequest(lamp, (state) => planNightLightOff(lamp, state));
+    if (!outcome || !this.session) return;
+    const retryAt = clock.now() + OFF_RETRY_DELAY_MS;
+    this.saveSession(
+      isFailure(outcome) && !lamp.isDeleted ? { ...this.session, offAt: retryAt } : null,
+    );
   }
 
   /** Never retries: a lamp that came on 30 s late would find the sleeper back in bed. */
+  private async turnOn(lamp: Device): Promise<void> {
+    const offAt = this.dependencies.clock.now() + NIGHT_LIGHT_DURATION_MS;
+    this.saveSession({ deviceId: lamp.id, offAt });
+    const outcome = await this.runRequest(lamp, () => planNightLightOn(lamp));
+    if (outcome && (outcome.result === 'cancelled' || outcome.lastWriteAt === null))
+      this.releaseLamp(lamp.id);
+  }
+
+  /** Returns `null` when another toggle has replaced this request. */
   private async runRequest(
     lamp: Device,
     createPlan: RampRequest['createPlan'],
-  ): Promise<'done' | 'failed' | 'superseded'> {
+  ): Promise<RampOutcome | null> {
     const request = { deviceId: lamp.id, createPlan, canRetry: false };
-    this.latestRequest = request;
+    this.runningRequest = request;
     this.store.setState({ hasFailed: false });
-    const { result } = await this.dependencies.deviceController.startRamp(request, 'night_light')
+    const outcome = await this.dependencies.deviceController.startRamp(request, 'night_light')
       .outcome;
-    if (request !== this.latestRequest) return 'superseded';
-    const hasFailed = result === 'unreachable' || result === 'failed';
-    this.store.setState({ hasFailed });
-    return hasFailed ? 'failed' : 'done';
+    if (request !== this.runningRequest) return null;
+    this.runningRequest = null;
+    this.store.setState({ hasFailed: isFailure(outcome) });
+    return outcome;
   }
 
   private findAvailableLamp(): Device | null {
@@ -164,4 +166,8 @@ export class NightLight {
       status: this.session && !this.isTurningOff ? 'on' : idleStatus,
     });
   }
+}
+
+function isFailure({ result }: RampOutcome): boolean {
+  return result === 'unreachable' || result === 'failed';
 }

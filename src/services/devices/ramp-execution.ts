@@ -51,7 +51,7 @@ export class RampExecution {
   private startState: DeviceState | null = null;
   private endState: DeviceState | null = null;
   private completedMs = 0;
-  private hasWritten = false;
+  private lastWriteAt: Timestamp | null = null;
 
   constructor(
     private readonly dependencies: RampDependencies,
@@ -74,8 +74,8 @@ export class RampExecution {
       const retryAt = this.dependencies.clock.now() + RETRY_DELAY_MS;
       ending = (await this.waitUntil(retryAt)) ?? (await this.attemptRamp(true));
     }
-    const { startState, endState, hasWritten } = this;
-    return { ...ending, startState, endState, hasWritten };
+    const { startState, endState, lastWriteAt } = this;
+    return { ...ending, startState, endState, lastWriteAt };
   }
 
   private async attemptRamp(isRetry: boolean): Promise<Ending> {
@@ -99,7 +99,9 @@ export class RampExecution {
     if (plan.type === 'skipped') return readFailure ?? { result: 'skipped', reason: plan.reason };
     const [firstStep] = plan.steps;
     if (!firstStep)
-      return readFailure ?? { result: 'ok', reason: this.hasWritten ? null : 'already_set' };
+      return (
+        readFailure ?? { result: 'ok', reason: this.lastWriteAt === null ? 'already_set' : null }
+      );
     return this.writeSteps(state, plan.steps, isRetry || readFailure ? firstStep.offsetMs : 0);
   }
 
@@ -125,14 +127,11 @@ export class RampExecution {
   }
 
   private async writeStep(step: RampStep): Promise<Ending | null> {
+    const { clock, stateTracker } = this.dependencies;
     const { characteristic, value } = step;
     const { deviceId } = this.request;
-    const result = await this.dependencies.stateTracker.writeCharacteristic({
-      deviceId,
-      characteristic,
-      value,
-    });
-    this.hasWritten ||= result.isOk() || result.error.code === 'timeout';
+    const result = await stateTracker.writeCharacteristic({ deviceId, characteristic, value });
+    if (result.isOk() || result.error.code === 'timeout') this.lastWriteAt = clock.now();
     if (result.isErr()) return convertToEnding(result.error);
     this.endState = applySteps(this.endState ?? {}, [step]);
     this.completedMs = step.offsetMs;

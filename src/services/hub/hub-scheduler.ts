@@ -71,6 +71,7 @@ export class HubScheduler {
     stageTracker.store.subscribe((_, previous) => {
       if (!previous.observation) requestSync();
     });
+    deviceRegistry.stateTracker.expectHubScenes(automationState.getState().hubScenes);
     requestSync();
   }
 
@@ -139,9 +140,10 @@ export class HubScheduler {
   }
 
   private async saveScenes(scenes: readonly ScheduledScene[]): Promise<void> {
-    const { automationState, clock } = this.dependencies;
+    const { automationState, clock, deviceRegistry } = this.dependencies;
     const now = clock.now();
     const hubScenes = scenes.filter((scene) => scene.fireAt > now);
+    deviceRegistry.stateTracker.expectHubScenes(hubScenes);
     if (dequal(hubScenes, automationState.getState().hubScenes)) return;
     if (this.store.getState().status === 'idle' && hubScenes.length > 0)
       this.publishState({ status: 'installing' });

@@ -55,7 +55,7 @@ export class SceneInstaller {
       (key) => !scenes.some((scene) => scene.key === key),
     );
     const operations: (() => PlatformResult)[] = [];
-    for (const scene of scenes) {
+    for (const scene of this.orderUpdates(scenes)) {
       const installed = this.installedScenes.get(scene.key);
       const replacedKeys = installed ? [] : obsoleteKeys.splice(0, 1);
       operations.push(...replacedKeys.map((key) => () => this.removeScene(key)));
@@ -72,6 +72,19 @@ export class SceneInstaller {
       if (result.isErr()) return result;
     }
     return ok();
+  }
+
+  /**
+   * Postponed scenes move last to first. An interrupted update then keeps the steps of a ramp in
+   * order, so a sunrise never has its power before its minimum level.
+   */
+  private orderUpdates(scenes: readonly ScheduledScene[]): ScheduledScene[] {
+    const isPostponed = ({ key, fireAt }: ScheduledScene): boolean =>
+      fireAt > (this.installedScenes.get(key)?.scene?.fireAt ?? Infinity);
+    return [
+      ...scenes.filter(isPostponed).reverse(),
+      ...scenes.filter((scene) => !isPostponed(scene)),
+    ];
   }
 
   private async addScene(scene: ScheduledScene): PlatformResult {

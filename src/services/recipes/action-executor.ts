@@ -113,7 +113,8 @@ export class ActionExecutor {
       const outcome = await ramp.outcome;
       if (this.runningTasks.get(target.deviceId) === runningTask)
         this.runningTasks.delete(target.deviceId);
-      if (hasCreatedRestorePoint && !outcome.hasWritten) void deviceRestorer.removePoint(target);
+      if (hasCreatedRestorePoint && outcome.lastWriteAt === null)
+        void deviceRestorer.removePoint(target);
       await this.logOutcome(task, outcome);
       deviceRestorer.requestRestore();
     });
@@ -142,10 +143,9 @@ export class ActionExecutor {
   private logOutcome(task: LoggedTask, outcome: RampOutcome): Promise<void> {
     const { automationState, clock } = this.dependencies;
     const { result, reason, startState, endState } = outcome;
-    const endAt = clock.now();
     const entries = task.entries.map((entry) => ({
       ...entry,
-      endAt,
+      endAt: outcome.lastWriteAt ?? entry.at,
       result,
       detail: reason,
       startValue: startState && getDeviceValue(task.device, startState),
@@ -153,7 +153,7 @@ export class ActionExecutor {
     }));
     return automationState.updateState(
       (state) => ({
-        ...recordOutcome(state, task, outcome, { nightId: task.nightId, at: endAt }),
+        ...recordOutcome(state, task, outcome, { nightId: task.nightId, at: clock.now() }),
         runningActions: state.runningActions.filter((entry) => !task.entries.includes(entry)),
       }),
       (transaction) => insertActionLog(transaction, entries),

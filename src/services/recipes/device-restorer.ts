@@ -75,7 +75,7 @@ export class DeviceRestorer {
   }
 
   private async restoreDuePoints(): Promise<void> {
-    const { automationState, clock } = this.dependencies;
+    const { automationState } = this.dependencies;
     const deviceIds = new Set(
       automationState.getState().restorePoints.map((point) => point.deviceId),
     );
@@ -100,7 +100,7 @@ export class DeviceRestorer {
     if (device && !device.isDeleted) {
       const { result } = await deviceController.startRamp({
         deviceId,
-        createPlan: (state) => planRestore(device, state, point),
+        createPlan: (state) => planRestore(device, state, this.findPoint(point)),
         prepareWrites: (state, steps) => this.recordWrites(point, state, steps),
         canRetry: false,
       }).outcome;

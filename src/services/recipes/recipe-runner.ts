@@ -69,11 +69,10 @@ export class RecipeRunner {
     const rerunKeys = isAsleep(observation.stage)
       ? listOnsetRerunKeys(progress, observation.observedAt)
       : [];
-    // Firing comes first, so a crash between the two writes cannot lose the actions' log rows.
-    this.fireRecipes(triggers, rerunKeys);
     void this.dependencies.automationState.updateState((state) =>
       updateProgress(state, progress.nightId, () => ({ triggerState })),
     );
+    this.fireRecipes(triggers, rerunKeys);
   }
 
   /** Whether the app, left in the foreground, is running `trigger`'s recipes or still can. */
