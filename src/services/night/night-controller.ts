@@ -68,7 +68,7 @@ export class NightController {
     // This handles Stop and Snooze, and the alarm that an End night skips.
     await alarmController.handleWatchMessage(message);
     if (message.command === 'startNight') await this.startNight();
-    if (message.command === 'toggleNightLight') await nightLight.toggleLight();
+    if (message.command === 'toggleNightLight') nightLight.toggleLight();
     if (message.command === 'endNight') {
       await this.endActiveNight({ reason: 'user', at: message.sentAt });
     }
