@@ -72,6 +72,17 @@ it('uses a fixed alarm for a wall-clock time that daylight saving skips', () => 
   expect(listWeekdays(plan.current)).not.toContain(7);
 });
 
+it('withholds the weekly alarm until a repeated wall-clock time has passed again', () => {
+  const targetAt = Date.parse('2027-11-08T06:30Z');
+  const wakeWindow = { startAt: Date.parse('2027-11-08T06:00Z'), targetAt };
+  const context = createAlarmContext('22:00', { targetTime: '01:30' });
+  const now = Date.parse('2027-11-07T05:35Z');
+
+  const plan = planSystemAlarms(createOccurrence({ wakeWindow }), { ...context, now });
+
+  expect(listWeekdays(plan.current)).not.toContain(7);
+});
+
 it('gives each schedule its own UUID', () => {
   const { dismissal } = planSystemAlarms(createOccurrence(), createAlarmContext('22:00'));
 

@@ -5,7 +5,7 @@ import { SAME_MORNING_MS } from './occurrence';
 import type { SystemAlarm, SystemAlarmPlan } from './system-alarm';
 import { findWindowByTarget, listTargets } from './wake-window';
 import { DAY_MS, HOUR_MS, MINUTE_MS, MINUTES_PER_DAY, SECOND_MS } from '../time/duration';
-import type { Weekday } from '../time/local-time';
+import type { TimeZone, Weekday } from '../time/local-time';
 import type { Timestamp } from '../time/timestamp';
 
 /**
@@ -29,7 +29,7 @@ export function planSystemAlarms(
   const snoozeSec = (SNOOZE_MIN * MINUTE_MS) / SECOND_MS;
   if (!occurrence) return { current: [], dismissal: null, snoozeSec };
 
-  const { alarm } = context;
+  const { alarm, timeZone } = context;
   const { startAt, targetAt } = occurrence.wakeWindow;
   const afterDismissal = planMorningsAfter(targetAt, context);
   const regularAlarms = canUseWeeklyAlarm(occurrence, context)
@@ -43,7 +43,7 @@ export function planSystemAlarms(
       targetAt,
       afterDismissal,
       weekly: alarm.weekdays.map((weekday) => createWeeklyAlarm(alarm, weekday)),
-      weeklyAfterAt: targetAt + getBackupDelayMs(alarm),
+      weeklyAfterAt: targetAt + getBackupDelayMs(alarm) + getRepeatMarginMs(targetAt, timeZone),
       watchSnoozeSec: getWatchSnoozeMs(alarm) / SECOND_MS,
       watchExpiresAt: targetAt + SAME_MORNING_MS,
     },
@@ -55,7 +55,8 @@ export function planSystemAlarms(
 function planMorningsAfter(afterAt: Timestamp, context: AlarmContext): SystemAlarm[] {
   const { alarm, timeZone, now } = context;
   const delayMs = getBackupDelayMs(alarm);
-  const skippedTargets = listTargets(alarm, timeZone, now - delayMs - ALERT_LATENCY_MS, afterAt);
+  const pendingMs = delayMs + ALERT_LATENCY_MS + getRepeatMarginMs(now, timeZone);
+  const skippedTargets = listTargets(alarm, timeZone, now - pendingMs, afterAt);
   const skippedWeekdays = skippedTargets.map(({ weekday }) => weekday);
   const replacedTargets = listTargets(
     { ...alarm, weekdays: skippedWeekdays },
@@ -82,10 +83,20 @@ function canUseWeeklyAlarm(
   { snooze, wakeWindow: { targetAt } }: Occurrence,
   { alarm, timeZone }: AlarmContext,
 ): boolean {
-  const isOffsetConstant =
-    timeZone.getUtcOffsetMin(targetAt - OFFSET_CHANGE_MARGIN_MS) ===
-    timeZone.getUtcOffsetMin(targetAt + OFFSET_CHANGE_MARGIN_MS);
-  return !snooze && isOffsetConstant && findWindowByTarget(alarm, timeZone, targetAt) !== null;
+  if (snooze || isNearOffsetChange(targetAt, timeZone)) return false;
+  return findWindowByTarget(alarm, timeZone, targetAt) !== null;
+}
+
+/** How long after its time a weekly alarm could fire again because the wall clock repeats. */
+function getRepeatMarginMs(at: Timestamp, timeZone: TimeZone): number {
+  return isNearOffsetChange(at, timeZone) ? HOUR_MS : 0;
+}
+
+function isNearOffsetChange(at: Timestamp, timeZone: TimeZone): boolean {
+  return (
+    timeZone.getUtcOffsetMin(at - OFFSET_CHANGE_MARGIN_MS) !==
+    timeZone.getUtcOffsetMin(at + OFFSET_CHANGE_MARGIN_MS)
+  );
 }
 
 function createFixedAlarm(at: Timestamp): SystemAlarm {
