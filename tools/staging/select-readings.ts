@@ -5,7 +5,10 @@ import type { SignalReadings } from '../../src/domain/staging/night-signals';
 import { thinHeartRate } from '../../src/domain/staging/thin-heart-rate';
 import { MINUTE_MS } from '../../src/domain/time/duration';
 
-export const SPARSE_INTERVAL_MS = 5 * MINUTE_MS;
+const SPARSE_INTERVAL_MS = 5 * MINUTE_MS;
+
+/** A night is sampled at several phases, so that no model fits one choice of sparse readings. */
+export const PHASES_MS = [0, 0.2, 0.4, 0.6, 0.8].map((share) => share * SPARSE_INTERVAL_MS);
 
 /** Reduces a night's signals to those of `inputType`. Sparse heart rate starts at `phaseMs`. */
 export function selectReadings(

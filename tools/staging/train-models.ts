@@ -1,6 +1,6 @@
 import { DatasetError } from './read-csv';
 import type { LabeledNight } from './read-dataset';
-import { selectReadings, SPARSE_INTERVAL_MS } from './select-readings';
+import { PHASES_MS, selectReadings } from './select-readings';
 import { INPUT_TYPES, type InputType } from '../../src/domain/staging/extract-features';
 import { NightSignals } from '../../src/domain/staging/night-signals';
 import { runToCompletion } from '../../src/domain/staging/sliced-computation';
@@ -10,9 +10,6 @@ import {
   createTrainingExamples,
   type TrainingExample,
 } from '../../src/domain/staging/training-examples';
-
-/** A night is sampled at several phases, so that no model fits one choice of sparse readings. */
-export const PHASES_MS = [0, 0.2, 0.4, 0.6, 0.8].map((share) => share * SPARSE_INTERVAL_MS);
 
 /** Shares no factor with the 10 epochs between sparse readings, so examples cover every age. */
 const EPOCH_STRIDE = 11;

@@ -15,9 +15,9 @@ export function listEstimateRuns(
   transaction: Transaction,
   nightId: string,
 ): Promise<StageEstimate[]> {
-  const { stage, stageStartAt, observedAt, evidence } = stageEstimatesTable;
+  const { stage, stageStartAt, observedAt, evidence, recentChangeCount } = stageEstimatesTable;
   return transaction
-    .select({ stage, stageStartAt, observedAt, evidence })
+    .select({ stage, stageStartAt, observedAt, evidence, recentChangeCount })
     .from(stageEstimatesTable)
     .where(eq(stageEstimatesTable.nightId, nightId))
     .orderBy(asc(stageStartAt));
@@ -34,7 +34,11 @@ export async function saveEstimates(
       .values(runs.map((run) => ({ ...run, nightId })))
       .onConflictDoUpdate({
         target: [stageEstimatesTable.nightId, stageEstimatesTable.stageStartAt],
-        set: { observedAt: sql`excluded.observed_at`, evidence: sql`excluded.evidence` },
+        set: {
+          observedAt: sql`excluded.observed_at`,
+          evidence: sql`excluded.evidence`,
+          recentChangeCount: sql`excluded.recent_change_count`,
+        },
       });
   }
 }

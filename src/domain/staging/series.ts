@@ -1,43 +1,47 @@
 import { EPOCHS_PER_MINUTE } from './epoch';
-import type { NightSignals } from './night-signals';
 
 /** No feature looks further back, which bounds the cost of an epoch however long the night is. */
-const WINDOW_EPOCH_COUNT = 180 * EPOCHS_PER_MINUTE;
+export const WINDOW_MIN = 180;
+
+const NEGLIGIBLE_WEIGHT_SHARE = 0.0001;
 
 /** One value per epoch, newest first, so an index is an age. `null` is an epoch without one. */
 export type Series = readonly (number | null)[];
 
-type SignalName = 'meanBpm' | 'bpmDeviation' | 'motionPeakG';
-
 /**
- * Returns the window that ends at the signal's newest value up to `epochIndex`, since one signal
- * can lag another. Returns `null` if that value is older than `maxAgeMin`.
+ * Returns the window that ends at the newest value up to `epochIndex`, since one signal can lag
+ * another. Returns `null` if that value is older than `maxAgeMin`.
  */
-export function getSeries(
-  signals: NightSignals,
-  signalName: SignalName,
+export function createSeries(
+  getValue: (epochIndex: number) => number | null,
   epochIndex: number,
   maxAgeMin: number,
 ): Series | null {
-  const getValue = (index: number): number | null => signals.getEpoch(index)?.[signalName] ?? null;
   let newestIndex = epochIndex;
   while (getValue(newestIndex) === null) {
     newestIndex -= 1;
     if (epochIndex - newestIndex > maxAgeMin * EPOCHS_PER_MINUTE) return null;
   }
+  const oldestIndex = newestIndex - WINDOW_MIN * EPOCHS_PER_MINUTE + 1;
   const series: (number | null)[] = [];
-  for (let age = 0; age < WINDOW_EPOCH_COUNT; age += 1) series.push(getValue(newestIndex - age));
+  for (let index = newestIndex; index >= oldestIndex; index -= 1) series.push(getValue(index));
   return series;
+}
+
+/** The factor by which a weight shrinks from one epoch to the next. */
+export function calculateDecay(halfLifeMin: number): number {
+  return 0.5 ** (1 / (halfLifeMin * EPOCHS_PER_MINUTE));
 }
 
 /** The exponentially weighted mean of the values present, or 0 if there is none. */
 export function calculateRecentMean(series: Series, halfLifeMin: number): number {
-  const decay = 0.5 ** (1 / (halfLifeMin * EPOCHS_PER_MINUTE));
+  const decay = calculateDecay(halfLifeMin);
   let weight = 1;
   let weightSum = 0;
   let sum = 0;
   for (const value of series) {
     if (value !== null) {
+      if (weight < NEGLIGIBLE_WEIGHT_SHARE * weightSum) break;
       sum += weight * value;
       weightSum += weight;
     }
@@ -54,14 +58,21 @@ export function calculateQuantile(series: Series, quantile: number, windowMin: n
 /** The share of the window that is below `value`. Ties count half. */
 export function calculateRank(series: Series, value: number, windowMin: number): number {
   const values = listValues(series, windowMin);
-  const signSum = values.reduce((sum, other) => sum + Math.sign(value - other), 0);
+  // Rounding keeps the floating-point error of a mean from breaking a tie.
+  const signSum = values.reduce(
+    (sum, other) => sum + Math.sign(Math.round(100 * (value - other))),
+    0,
+  );
   return (1 + signSum / values.length) / 2;
 }
 
-export function mapValues(series: Series, transform: (value: number) => number): Series {
-  return series.map((value) => (value === null ? null : transform(value)));
+export function mapValues(
+  series: Series,
+  transform: (value: number, age: number) => number | null,
+): Series {
+  return series.map((value, age) => (value === null ? null : transform(value, age)));
 }
 
-function listValues(series: Series, windowMin: number): number[] {
+export function listValues(series: Series, windowMin: number): number[] {
   return series.slice(0, windowMin * EPOCHS_PER_MINUTE).filter((value) => value !== null);
 }

@@ -1,12 +1,19 @@
+import { calculateDecay } from './series';
 import { createStageValues, type StageValues } from './stage-model';
 import { SLEEP_STAGES, type SleepStage } from '../sleep/stages';
 
-const SWITCH_THRESHOLD = 1;
+/** Nearly every other stage ends in core sleep, so returning to it needs little evidence. */
+const CORE_THRESHOLD = 0.5;
+/** For the other stages. Each recent change adds as much again, which damps oscillation. */
+const BASE_THRESHOLD = 0.8;
+const CHANGE_HALF_LIFE_MIN = 20;
 
 export interface StageDecision {
   stage: SleepStage;
   /** Each stage's accumulated lead in probability over `stage`. Never negative. */
   evidence: StageValues;
+  /** The number of stage changes, each weighted by its exponential decay. */
+  recentChangeCount: number;
 }
 
 /**
@@ -18,20 +25,29 @@ export function decideStage(
   probabilities: StageValues,
   epochCount: number,
 ): StageDecision {
-  if (!previous) return createDecision(findLeadingStage(probabilities));
+  if (!previous) return enterStage(findLeadingStage(probabilities), 0);
 
+  const recentChangeCount =
+    previous.recentChangeCount * calculateDecay(CHANGE_HALF_LIFE_MIN) ** epochCount;
   const evidence = createStageValues((stage) => {
     const lead = probabilities[stage] - probabilities[previous.stage];
     return Math.max(0, previous.evidence[stage] + lead * epochCount);
   });
-  const candidate = findLeadingStage(evidence);
-  return evidence[candidate] >= SWITCH_THRESHOLD
-    ? createDecision(candidate)
-    : { stage: previous.stage, evidence };
+  const progress = createStageValues(
+    (stage) => evidence[stage] / getThreshold(stage, recentChangeCount),
+  );
+  const candidate = findLeadingStage(progress);
+  return progress[candidate] >= 1
+    ? enterStage(candidate, recentChangeCount + 1)
+    : { stage: previous.stage, evidence, recentChangeCount };
 }
 
-function createDecision(stage: SleepStage): StageDecision {
-  return { stage, evidence: createStageValues(() => 0) };
+function getThreshold(stage: SleepStage, recentChangeCount: number): number {
+  return stage === 'core' ? CORE_THRESHOLD : BASE_THRESHOLD * (1 + recentChangeCount);
+}
+
+function enterStage(stage: SleepStage, recentChangeCount: number): StageDecision {
+  return { stage, evidence: createStageValues(() => 0), recentChangeCount };
 }
 
 function findLeadingStage(values: StageValues): SleepStage {

@@ -1,4 +1,4 @@
-import type { EpochFeatures, InputType } from './extract-features';
+import { isSparseInput, type EpochFeatures, type InputType } from './extract-features';
 import {
   calculateLogits,
   calculateSoftmax,
@@ -19,8 +19,7 @@ export function calculateStageProbabilities(
 ): StageValues {
   const shippedLogits = calculateLogits(shipped[inputType], features);
   // Dense heart rate tells more than the background readings that the personal model knows.
-  const isSparse = inputType === 'sparse' || inputType === 'sparseWithMotion';
-  if (!personal || !isSparse) return calculateSoftmax(shippedLogits);
+  if (!personal || !isSparseInput(inputType)) return calculateSoftmax(shippedLogits);
 
   // Past nights have no motion, so its effect is the difference between the two shipped models.
   const personalLogits = calculateLogits(personal, features);

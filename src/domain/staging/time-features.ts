@@ -1,15 +1,16 @@
 import type { Features } from './stage-model';
 
 const MAX_ELAPSED_HOURS = 8;
+const EARLIEST_REM_MIN = 65;
+const EARLIEST_REM_SPREAD_MIN = 8;
 
-/** The usual course of a night: falling asleep, then the first cycles of deep and REM sleep. */
+/** The usual course of a night: awake at first, deep sleep early, more REM toward the morning. */
 export function extractTimeFeatures(elapsedMin: number): Features {
-  const features: Features = { elapsedHours: Math.min(elapsedMin / 60, MAX_ELAPSED_HOURS) };
-  for (const decayMin of [10, 30, 90]) {
-    features[`startDecay${decayMin}Min`] = Math.exp(-elapsedMin / decayMin);
-  }
-  for (const centerMin of [45, 90, 135, 180]) {
-    features[`near${centerMin}Min`] = Math.exp(-0.5 * ((elapsedMin - centerMin) / 22) ** 2);
-  }
-  return features;
+  return {
+    'time.elapsedHours': Math.min(elapsedMin / 60, MAX_ELAPSED_HOURS),
+    'time.decay.10min': Math.exp(-elapsedMin / 10),
+    'time.decay.90min': Math.exp(-elapsedMin / 90),
+    'time.beforeFirstRem':
+      1 / (1 + Math.exp((elapsedMin - EARLIEST_REM_MIN) / EARLIEST_REM_SPREAD_MIN)),
+  };
 }
