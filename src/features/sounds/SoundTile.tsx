@@ -14,7 +14,8 @@ import { colors, motion, radii, sizes, spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import type { PressHandler } from '../../ui/use-single-press';
 
-const MIN_TILE_HEIGHT = 72;
+/** A lower tile would crop the subject of its artwork. */
+const MIN_TILE_HEIGHT = 86;
 const BADGE_SIZE = 28;
 const RING_WIDTH = 2;
 const RING_OUTSET = RING_WIDTH + 2;
@@ -51,6 +52,7 @@ export function SoundTile({ sound, status, onPress }: SoundTileProps): ReactNode
         font="semibold"
         color={colors.primary}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.label}
       >
         {SOUND_LABELS[sound]}
       </Text>
@@ -84,6 +86,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
   },
   artwork: { position: 'absolute', inset: 0, borderRadius: radii.tile },
+  // At large text sizes the label reaches the bright parts of the artwork.
+  label: {
+    textShadowColor: colors.background,
+    textShadowOffset: { width: 0, height: 1 },
+    textShadowRadius: 4,
+  },
   ring: {
     position: 'absolute',
     inset: -RING_OUTSET,
