@@ -23,7 +23,7 @@ import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Sheet } from '../../ui/Sheet';
 import { Switch } from '../../ui/Switch';
 import { Text } from '../../ui/Text';
-import { colors } from '../../ui/theme';
+import { colors, spacing } from '../../ui/theme';
 
 const WINDOW_OPTIONS = WINDOW_LENGTHS_MIN.map((windowMin: number) => ({
   value: windowMin,
@@ -95,6 +95,6 @@ export function AlarmEditor(): ReactNode {
 
 const styles = StyleSheet.create({
   content: { paddingTop: 0 },
-  wheel: { flexGrow: 1, justifyContent: 'center' },
+  wheel: { flexGrow: 1, justifyContent: 'center', marginTop: spacing.sm },
   windowHeader: { minHeight: 36 },
 });

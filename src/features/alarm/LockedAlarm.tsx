@@ -54,7 +54,7 @@ export function LockedAlarm(): ReactNode {
         </Card>
       )}
       <View style={styles.artwork}>
-        <Artwork name="sky-dawn" />
+        <Artwork name="sky-dawn" style={styles.sky} />
       </View>
       <Text variant="summaryTitle" role="heading" style={styles.title}>
         Wake in light sleep
@@ -71,10 +71,12 @@ const styles = StyleSheet.create({
   card: { paddingTop: 0, marginBottom: spacing.md },
   note: { marginTop: spacing.sm },
   artwork: {
-    aspectRatio: 4 / 3,
+    aspectRatio: 3 / 2,
     justifyContent: 'flex-end',
     overflow: 'hidden',
     borderRadius: radii.card,
   },
+  // Crops the dark ground in which the artwork ends.
+  sky: { marginBottom: '-12%' },
   title: { marginTop: spacing.lg, marginBottom: spacing.xs },
 });

@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { useCurrentMinute } from '../../state/use-current-minute';
 import { useFormatter } from '../../state/use-formatter';
 import { Text } from '../../ui/Text';
-import { bedsideColors, colors } from '../../ui/theme';
+import { bedsideColors, colors, spacing } from '../../ui/theme';
 
 /** Larger text would reach the bright horizon of a small phone, where it loses its contrast. */
-const MAX_FONT_SCALE = 1.3;
+const MAX_FONT_SCALE = 1.15;
 
 interface RingingClockProps {
   message: string;
@@ -19,7 +19,7 @@ export function RingingClock({ message, isDimmed }: RingingClockProps): ReactNod
   const now = useCurrentMinute();
 
   return (
-    <View>
+    <View style={styles.container}>
       <Text
         align="center"
         color={isDimmed ? bedsideColors.text : colors.onImage}
@@ -51,4 +51,7 @@ export function RingingClock({ message, isDimmed }: RingingClockProps): ReactNod
   );
 }
 
-const styles = StyleSheet.create({ clock: { fontVariant: ['proportional-nums'] } });
+const styles = StyleSheet.create({
+  container: { paddingHorizontal: spacing.sm },
+  clock: { fontVariant: ['proportional-nums'] },
+});

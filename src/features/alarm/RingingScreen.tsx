@@ -58,7 +58,12 @@ export function RingingScreen(): ReactNode {
             />
           </>
         )}
-        <Button label="Stop" variant="secondary" onPress={() => answerAlarm('stopAlarm')} />
+        <Button
+          label="Stop"
+          variant="secondary"
+          onPress={() => answerAlarm('stopAlarm')}
+          style={snoozeEndAt !== null && styles.dimmedStop}
+        />
       </View>
     </View>
   );
@@ -71,10 +76,15 @@ const styles = StyleSheet.create({
   controls: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 400,
+    flexBasis: 410,
     justifyContent: 'flex-end',
     gap: spacing.sm,
     paddingHorizontal: layout.screenMargin,
   },
   snooze: { marginTop: spacing.xs },
+  dimmedStop: {
+    backgroundColor: bedsideColors.button,
+    borderWidth: 1,
+    borderColor: bedsideColors.outline,
+  },
 });

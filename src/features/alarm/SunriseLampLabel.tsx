@@ -1,11 +1,16 @@
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { describeSunriseLamp } from './sunrise-lamp';
 import { useServices } from '../../state/use-services';
-import { IconLabel } from '../../ui/IconLabel';
-import { colors } from '../../ui/theme';
+import { Icon } from '../../ui/Icon';
+import { Text } from '../../ui/Text';
+import { colors, sizes, spacing } from '../../ui/theme';
+
+/** One line of this size fits on the dark ground below the landscape. */
+const MAX_FONT_SCALE = 1.4;
 
 export function SunriseLampLabel(): ReactNode {
   const { deviceRegistry, nightController, recipeLibrary } = useServices();
@@ -17,8 +22,22 @@ export function SunriseLampLabel(): ReactNode {
   if (!isAtHome || text === null) return null;
 
   return (
-    <IconLabel icon={Sunrise} iconColor={colors.accent} variant="secondary" isCentered>
-      {text}
-    </IconLabel>
+    <View style={styles.row}>
+      <Icon icon={Sunrise} color={colors.accent} size={sizes.smallIcon} />
+      <Text
+        variant="secondary"
+        numberOfLines={1}
+        ellipsizeMode="middle"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.text}
+      >
+        {text}
+      </Text>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
+  text: { flexShrink: 1 },
+});

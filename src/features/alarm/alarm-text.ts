@@ -6,6 +6,8 @@ import { countDaysBetween, getLocalDate, type Weekday } from '../../domain/time/
 import type { Timestamp } from '../../domain/time/timestamp';
 import type { WatchConnection } from '../../platform/watch-session';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 const WEEKDAY_SET_NAMES: Record<string, string> = {
   '1234567': 'Every day',
   '12345': 'Weekdays',
@@ -28,15 +30,14 @@ export function describeWeekdays(weekdays: readonly Weekday[], formatter: Format
 }
 
 export function describeAlarm(alarm: Alarm, formatter: Formatter): string {
-  if (!alarm.enabled) return 'Your alarm is off. Switch it on to wake in light sleep.';
+  if (!alarm.enabled) return 'Your alarm is off.\nSwitch it on to wake in light sleep.';
   // A day is added so that a window that begins before midnight has a positive start.
   const endAt = DAY_MS + getTargetMinuteOfDay(alarm) * MINUTE_MS;
   const range = formatter.formatTimeRange(
     { startAt: endAt - alarm.windowMin * MINUTE_MS, endAt },
     0,
   );
-  const unbrokenRange = range.replaceAll(' ', '\u00a0').replace('–', '\u00a0and ');
-  return `Wakes you in light sleep between ${unbrokenRange}.`;
+  return `Wakes you in light sleep between\n${range.replace('–', ' and ')}.`;
 }
 
 /** `tomorrow at 7:00 AM` or `Monday, Jan 18 at 7:00 AM`. */
@@ -47,7 +48,7 @@ export function describeTarget(targetAt: Timestamp, now: Timestamp, formatter: F
     getLocalDate(targetAt, timeZone.getUtcOffsetMin(targetAt)),
   );
   const day = ['today', 'tomorrow'][dayCount] ?? formatter.formatDateAt(targetAt, 'medium');
-  return `${day} at ${formatter.formatTime(targetAt)}`;
+  return `${day} at ${formatter.formatTime(targetAt).replace(' ', NO_BREAK_SPACE)}`;
 }
 
 interface WatchAlarmStatus {
