@@ -1,8 +1,9 @@
-import { FIRST_RETRY_DELAY_MS, SubscriptionManager } from './subscription-manager';
+import { SubscriptionManager } from './subscription-manager';
 import { FakeStoreKit } from '../../../dev/app-store/fake-store-kit';
 import { TestBackend } from '../../../dev/testing/entitlement-server-fixtures';
 import { createTestPhone } from '../../../dev/testing/test-phone';
 import { StoreBilling } from '../../adapters/billing/store-billing';
+import { MINUTE_MS } from '../../domain/time/duration';
 import { createServiceContext } from '../service-context';
 
 let backend, phone, manager;
@@ -37,7 +38,7 @@ it('confirms a purchase made during a server outage without user action', async 
   await backend.startServer();
   const nextEntitlement = waitForEntitlementChange();
 
-  await phone.clock.advanceBy(FIRST_RETRY_DELAY_MS);
+  await phone.clock.advanceBy(MINUTE_MS);
 
   expect(await nextEntitlement).toBe('trial');
 });

@@ -1,13 +1,9 @@
-import { ok } from 'neverthrow';
+import { err, ok } from 'neverthrow';
 
-import {
-  FIRST_RETRY_DELAY_MS,
-  RENEWAL_TIMEOUT_MS,
-  SubscriptionManager,
-} from './subscription-manager';
+import { RENEWAL_TIMEOUT_MS, SubscriptionManager } from './subscription-manager';
 import { createTestPhone, parseTime } from '../../../dev/testing/test-phone';
 import { NO_SUBSCRIPTION } from '../../domain/subscription/subscription';
-import { DAY_MS, HOUR_MS } from '../../domain/time/duration';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/time/duration';
 import { createServiceContext } from '../service-context';
 
 const EXPIRES_AT = parseTime('22:00', 1);
@@ -122,7 +118,7 @@ describe('a purchase during a server outage', () => {
   it('is confirmed by the first retry', async () => {
     phone.billing.isServerAvailable = true;
 
-    await phone.clock.advanceBy(FIRST_RETRY_DELAY_MS);
+    await phone.clock.advanceBy(MINUTE_MS);
 
     expect(manager.store.getState()).toMatchObject({ entitlement: 'trial', pendingPurchase: null });
   });
@@ -168,6 +164,15 @@ describe('a cached entitlement', () => {
     await phone.clock.advanceTo(EXPIRES_AT - 1);
 
     expect(getEntitlement()).toBe('active');
+  });
+
+  it('holds when the server refuses the transaction, which is reported', async () => {
+    context.billing.refresh = async () => err({ code: 'failed' });
+
+    await manager.refreshEntitlement();
+
+    expect(getEntitlement()).toBe('active');
+    expect(phone.errorReporter.reportedCodes).toEqual(['entitlement_verification_failed']);
   });
 
   it('expires on time during an outage', async () => {

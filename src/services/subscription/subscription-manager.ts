@@ -3,16 +3,15 @@ import { createStore } from 'zustand/vanilla';
 import { getCurrentEntitlement, isSubscribed } from '../../domain/subscription/entitlement';
 import type { PlanId } from '../../domain/subscription/plan';
 import { NO_SUBSCRIPTION, type Subscription } from '../../domain/subscription/subscription';
-import { HOUR_MS, SECOND_MS } from '../../domain/time/duration';
+import { SECOND_MS } from '../../domain/time/duration';
 import type { PurchaseResult, Verification } from '../../platform/billing';
 import type { PlatformError, PlatformResult } from '../../platform/platform-result';
+import { RetryTimer } from '../retry-timer';
 import type { ServiceContext } from '../service-context';
 import type { DeadlineTimer } from '../task-runner';
 
 /** How long an entitlement outlasts `expiresAt` while its renewal is being checked. */
 export const RENEWAL_TIMEOUT_MS = 15 * SECOND_MS;
-export const FIRST_RETRY_DELAY_MS = 15 * SECOND_MS;
-const MAX_RETRY_DELAY_MS = HOUR_MS;
 
 export type StoreOperation = 'purchase' | 'restore';
 
@@ -45,8 +44,7 @@ export class SubscriptionManager {
     pendingPurchase: null,
   }));
   private readonly expiryTimer: DeadlineTimer;
-  private readonly retryTimer: DeadlineTimer;
-  private retryDelayMs = FIRST_RETRY_DELAY_MS;
+  private readonly retryTimer: RetryTimer;
   private lastSequenceNumber = 0;
   private appliedSequenceNumber = 0;
 
@@ -58,7 +56,7 @@ export class SubscriptionManager {
   ) {
     const { tasks } = dependencies;
     this.expiryTimer = tasks.createTimer('entitlement_expiry_failed', () => this.renewOrExpire());
-    this.retryTimer = tasks.createTimer('entitlement_refresh_failed', () =>
+    this.retryTimer = new RetryTimer(dependencies, 'entitlement_refresh_failed', () =>
       this.refreshEntitlement(),
     );
   }
@@ -130,8 +128,7 @@ export class SubscriptionManager {
       this.scheduleRetry(verification.error);
       return;
     }
-    this.retryTimer.setDeadline(null);
-    this.retryDelayMs = FIRST_RETRY_DELAY_MS;
+    this.retryTimer.recordAttempt({ hasFailed: false });
     const isAwaitingApproval =
       this.store.getState().pendingPurchase === 'approval' &&
       !isSubscribed(verification.subscription.entitlement);
@@ -165,13 +162,12 @@ export class SubscriptionManager {
   }
 
   private scheduleRetry(error: PlatformError): void {
-    const { clock, errorReporter } = this.dependencies;
-    const isFirstFailure = this.retryDelayMs === FIRST_RETRY_DELAY_MS;
-    if (isFirstFailure && getErrorOutcome(error) !== 'unreachable') {
-      errorReporter.reportError(`entitlement_verification_${error.code}` as const);
+    if (getErrorOutcome(error) !== 'unreachable') {
+      this.dependencies.errorReporter.reportError(
+        `entitlement_verification_${error.code}` as const,
+      );
     }
-    this.retryTimer.setDeadline(clock.now() + this.retryDelayMs);
-    this.retryDelayMs = Math.min(2 * this.retryDelayMs, MAX_RETRY_DELAY_MS);
+    this.retryTimer.recordAttempt({ hasFailed: true });
   }
 }
 
