@@ -12,7 +12,7 @@ import { spacing } from '../../ui/theme';
 const BENEFITS = [
   { icon: Lamp, title: 'Recipes', detail: 'Lights and temperature follow your sleep' },
   { icon: AlarmClock, title: 'Smart alarm', detail: 'Wakes you in light sleep' },
-  { icon: ChartLine, title: 'History and reports', detail: 'Every night, score detail and week' },
+  { icon: ChartLine, title: 'History and reports', detail: 'Every night, and a summary each week' },
   { icon: LayoutGrid, title: 'Widgets', detail: 'On your iPhone and your watch' },
 ];
 

@@ -13,24 +13,30 @@ import { Toolbar } from '../../ui/Toolbar';
 
 /** A shorter screen gets less sky and tighter spacing, so that the offer fits without scrolling. */
 const REGULAR_MIN_HEIGHT = 840;
-const SKY_OFFSETS = { regular: -180, compact: -232 };
+/** Fractions of the screen's width, with which the sky scales. */
+const SKY_OFFSET_RATIOS = { regular: -0.47, compact: -0.62 };
+/** The margin above the title at `REFERENCE_HEIGHT`. It takes half of any extra height. */
+const HEADER_MARGIN = 74;
+const REFERENCE_HEIGHT = 852;
 
 export function PaywallScreen(): ReactNode {
   useLeaveWhenSubscribed();
-  const isCompact = useSafeAreaFrame().height < REGULAR_MIN_HEIGHT;
+  const { width, height } = useSafeAreaFrame();
+  const isCompact = height < REGULAR_MIN_HEIGHT;
+  const marginTop = isCompact ? spacing.xs : HEADER_MARGIN + (height - REFERENCE_HEIGHT) / 2;
 
   return (
     <Screen
       backdrop="sky-night"
-      backdropOffset={isCompact ? SKY_OFFSETS.compact : SKY_OFFSETS.regular}
+      backdropOffset={width * SKY_OFFSET_RATIOS[isCompact ? 'compact' : 'regular']}
       toolbar={<Toolbar leadingButton="close" />}
     >
-      <View style={[styles.header, isCompact && styles.compactHeader]}>
+      <View style={[styles.header, isCompact && styles.compactHeader, { marginTop }]}>
         <Text variant="note" font="semibold" color={colors.selected} align="center">
           {SUBSCRIPTION_NAME}
         </Text>
         <Text variant="displaySmall" role="heading" align="center">
-          Let the room do the rest
+          Let the room do&nbsp;the&nbsp;rest
         </Text>
         <Text variant="secondary" align="center" style={styles.summary}>
           Recipes, the smart alarm, full history, score&nbsp;details, weekly reports and widgets.
@@ -43,7 +49,7 @@ export function PaywallScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: 6, marginTop: 74, marginBottom: spacing.xl },
-  compactHeader: { gap: 2, marginTop: spacing.xs, marginBottom: spacing.sm },
+  header: { gap: 6, marginBottom: spacing.xl },
+  compactHeader: { gap: 2, marginBottom: spacing.sm },
   summary: { lineHeight: 22 },
 });

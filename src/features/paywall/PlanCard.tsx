@@ -44,7 +44,7 @@ export function PlanCard({
           {benefits !== '' && <Text variant="note">{benefits}</Text>}
         </View>
         <View style={styles.priceColumn}>
-          <Text variant={isSelected ? 'displaySmall' : 'summaryTitle'} align="right">
+          <Text variant={isSelected ? 'displaySmall' : 'summaryTitle'} font="serif" align="right">
             {plan.displayPrice}
           </Text>
           <Text variant="note" align="right">
@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     borderColor: colors.separator,
   },
-  compactCard: { minHeight: 63, paddingTop: 0 },
+  compactCard: { minHeight: 63, paddingTop: 2, paddingBottom: spacing.xxs },
   selectedCard: { borderColor: colors.selected, backgroundColor: colors.cardOnSheet },
   radio: {
     width: RADIO_SIZE,
