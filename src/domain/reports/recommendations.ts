@@ -76,18 +76,19 @@ function adviseOnDebt(metrics: WeekMetrics, formatter: Formatter): Recommendatio
     };
   }
   const weeklyGain = formatShortDuration(shiftMin * DAYS_PER_WEEK);
-  const benefit = `Over a week, an earlier start is ${weeklyGain} more time to sleep without moving your alarm.`;
+  const benefit = `An earlier start adds ${weeklyGain} a week without moving your alarm.`;
   return {
     title: `Start ${shiftMin} minutes earlier`,
-    text: [describeDebtCause(metrics), benefit].filter(Boolean).join(' '),
+    text: `${describeShortfall(metrics)} ${benefit}`,
   };
 }
 
-function describeDebtCause(metrics: WeekMetrics): string | null {
+function describeShortfall(metrics: WeekMetrics): string {
   if (metrics.debtTrendMin > 0) {
     return `You fell ${formatLongDuration(metrics.debtTrendMin)} a night further behind than the week before.`;
   }
-  return metrics.lowestPart?.name === 'duration' ? describeWeakPart(metrics) : null;
+  const finding = metrics.lowestPart?.name === 'duration' ? describeWeakPart(metrics) : null;
+  return finding ?? `You averaged ${formatShortDuration(metrics.averageAsleepMin)}.`;
 }
 
 function adviseOnWakeTime({ wakeTimes }: WeekMetrics, formatter: Formatter): Recommendation | null {
