@@ -25,6 +25,8 @@ export class FakeHomeHub {
   maximumSceneCount = 0;
   /** The user's own scenes in each home. */
   otherSceneCount = 0;
+  /** Every change times out, as it does while the hub is offline. */
+  isFailing = false;
 
   constructor(
     private readonly clock: VirtualClock,
@@ -39,6 +41,7 @@ export class FakeHomeHub {
       appProcess.callNative(() => {
         const home = this.home.listHomes().find(({ id }) => id === homeId);
         if (!home) return err({ code: 'not_found' as const });
+        if (this.isFailing) return err({ code: 'timeout' as const });
         if (!home.isAdministrator) return err({ code: 'denied' as const });
         return this.home.checkWritePermission(appProcess).andThen(operation);
       });

@@ -54,20 +54,20 @@ export class DeviceStateTracker {
 
   async writeCharacteristic(write: CharacteristicWrite): PlatformResult {
     const { clock, homeClient } = this.dependencies;
-    const { deviceId, characteristic, value } = write;
-    const stateBeforeWrite = this.getKnownState(deviceId);
+    const stateBeforeWrite = this.getKnownState(write.deviceId);
+    const valueBeforeWrite = stateBeforeWrite?.[write.characteristic];
     const ownWrite: ExpectedWrite = { ...write, at: clock.now(), origin: 'app' };
     const ownWrites = stateBeforeWrite?.power === 0 ? includePowerOn(ownWrite) : [ownWrite];
     this.expectedWrites.push(...ownWrites);
+    // Assumed at once, so that a person who undoes the write before its response is noticed.
+    this.replaceKnownValue(write, valueBeforeWrite, write.value);
 
     const result = await homeClient.writeCharacteristic(write);
+    if (result.isOk()) return result;
 
-    const state = this.getKnownState(deviceId);
-    if (result.isOk() && state && state[characteristic] === stateBeforeWrite?.[characteristic]) {
-      this.setKnownState(deviceId, { ...state, [characteristic]: value });
-    }
+    this.replaceKnownValue(write, write.value, valueBeforeWrite);
     // A write that timed out may still take effect.
-    if (result.isErr() && result.error.code !== 'timeout') {
+    if (result.error.code !== 'timeout') {
       this.expectedWrites = this.expectedWrites.filter((other) => !ownWrites.includes(other));
     }
     return result;
@@ -97,6 +97,16 @@ export class DeviceStateTracker {
       writes.flatMap((write) => includePowerOn({ ...write, at: fireAt, origin: 'hub' })),
     );
     this.expectedWrites = [...this.expectedWrites.filter(({ at }) => at <= now), ...hubWrites];
+  }
+
+  private replaceKnownValue(
+    { deviceId, characteristic }: CharacteristicWrite,
+    expectedValue: number | undefined,
+    newValue: number | undefined,
+  ): void {
+    const state = this.getKnownState(deviceId);
+    if (!state || state[characteristic] !== expectedValue) return;
+    this.setKnownState(deviceId, { ...state, [characteristic]: newValue });
   }
 
   private setKnownState(deviceId: string, state: DeviceState): void {

@@ -97,6 +97,19 @@ describe('a ramp', () => {
     },
   );
 
+  it('stops when a slow lamp is switched off before it has confirmed its power-on', async () => {
+    const scenario = await fireRecipes({
+      devices: [{ ...LAMP, power: false, writeLatencyMs: 4000, echoDelayMs: null }],
+      recipes: [createRecipe('deep', { 'lamp.power': 1, 'lamp.brightness': 10 })],
+    });
+    await scenario.advanceTo('23:00:06');
+
+    scenario.phone.home.changeDevice('lamp', { power: false });
+    await scenario.advanceTo('23:10');
+
+    expect(scenario.getDeviceState('lamp').power).toBe(0);
+  });
+
   it.each([8000, null])(
     'finishes when its writes are reported back after %s ms',
     async (echoDelayMs) => {

@@ -1,0 +1,62 @@
+import {
+  createHubScenario,
+  listScheduledWrites,
+  startHubScenario,
+  SUNRISE,
+} from '../../../dev/testing/hub-fixtures';
+
+/** Runs `action` once for each native call in it, with the process dying in that call. */
+async function forEachCrashPoint(prepareScenario, action, checkScenario) {
+  for (let callCount = 0, hasCrashed = true; hasCrashed; callCount += 1) {
+    const scenario = await prepareScenario();
+    scenario.phone.appProcess.terminateAfterCalls(callCount);
+    await action(scenario);
+    hasCrashed = scenario.phone.appProcess.getState() === 'terminated';
+    await checkScenario(scenario);
+  }
+}
+
+describe('SceneInstaller', () => {
+  it('completes an interrupted install at the next launch', async () => {
+    const expectedWrites = listScheduledWrites(await startHubScenario(), 'lamp');
+
+    await forEachCrashPoint(
+      () => startHubScenario({ hasHealthData: false }),
+      (scenario) => scenario.updateConditions({ hasHealthData: true }),
+      async (scenario) => {
+        await scenario.launchApp();
+        expect(listScheduledWrites(scenario, 'lamp')).toEqual(expectedWrites);
+      },
+    );
+  });
+
+  it("keeps a sunrise's steps in order when its postponement is interrupted", async () => {
+    await forEachCrashPoint(
+      async () => {
+        const scenario = await startHubScenario({ recipes: [SUNRISE] });
+        await scenario.advanceTo('06:00');
+        return scenario;
+      },
+      (scenario) => scenario.advanceTo('06:29'),
+      async (scenario) => {
+        expect(
+          listScheduledWrites(scenario, 'lamp').map((write) => write.slice('HH:mm '.length)),
+        ).toEqual(['brightness 1', 'power 1', 'brightness 7', 'brightness 10', 'power 0']);
+      },
+    );
+  });
+
+  it('reports a failed install, logs nothing for it, and retries', async () => {
+    const scenario = await createHubScenario();
+    scenario.phone.hub.isFailing = true;
+    await scenario.startNight();
+    await scenario.advanceTo('22:25');
+    expect(scenario.services.hubScheduler.store.getState().status).toBe('failed');
+    expect(await scenario.readLog()).toEqual([]);
+
+    scenario.phone.hub.isFailing = false;
+    await scenario.advanceTo('23:30');
+
+    expect(scenario.services.hubScheduler.store.getState().status).toBe('installed');
+  });
+});
