@@ -1,14 +1,14 @@
 import { EPOCHS_PER_MINUTE } from './epoch';
 import { extractDeviationFeatures, extractHeartRateFeatures } from './heart-rate-features';
-import { createStillSeries, removeSpikes } from './heart-rate-filters';
+import { removeMovement, removeSpikes } from './heart-rate-filters';
 import { extractMotionFeatures } from './motion-features';
 import type { NightSignals } from './night-signals';
-import { createSeries, type Series } from './series';
+import { createSeries } from './series';
 import type { Features } from './stage-model';
 import { extractTimeFeatures } from './time-features';
 
-/** Background heart rate is measured every 5 min and reaches the phone up to 15 min later. */
-const HEART_RATE_MAX_AGE_MIN = 25;
+/** With older heart rate, motion alone gives better estimates. */
+const HEART_RATE_MAX_AGE_MIN = 14;
 const CONTINUOUS_SIGNAL_MAX_AGE_MIN = 2;
 
 /** The combinations of signals that an epoch can have. Each has its own model. */
@@ -21,8 +21,6 @@ export const INPUT_TYPES = [
 ] as const;
 export type InputType = (typeof INPUT_TYPES)[number];
 
-type SignalName = 'meanBpm' | 'bpmDeviation' | 'motionPeakG';
-
 export interface EpochFeatures {
   inputType: InputType;
   features: Features;
@@ -34,23 +32,28 @@ export function isSparseInput(inputType: InputType): boolean {
 
 /** Reads no epoch after `epochIndex`. Returns `null` without a recent signal. */
 export function extractFeatures(signals: NightSignals, epochIndex: number): EpochFeatures | null {
-  const getSeries = (name: SignalName, maxAgeMin: number): Series | null =>
-    createSeries((index) => signals.getEpoch(index)?.[name] ?? null, epochIndex, maxAgeMin);
-  const bpm = getSeries('meanBpm', HEART_RATE_MAX_AGE_MIN);
-  const deviation = getSeries('bpmDeviation', CONTINUOUS_SIGNAL_MAX_AGE_MIN);
-  const peakG = getSeries('motionPeakG', CONTINUOUS_SIGNAL_MAX_AGE_MIN);
+  const bpm = createSeries(signals, 'meanBpm', epochIndex, HEART_RATE_MAX_AGE_MIN);
+  const deviation = createSeries(
+    signals,
+    'bpmDeviation',
+    epochIndex,
+    CONTINUOUS_SIGNAL_MAX_AGE_MIN,
+  );
+  const peakG = createSeries(signals, 'motionPeakG', epochIndex, CONTINUOUS_SIGNAL_MAX_AGE_MIN);
   if (!bpm && !peakG) return null;
 
   const isDense = deviation !== null;
-  const stillBpm = bpm && peakG && (createStillSeries(signals, epochIndex) ?? bpm);
-  const features = {
+  const stillBpm = bpm && peakG && removeMovement(bpm, signals);
+  // With dense heart rate, a second filter costs a third more time and gains no accuracy.
+  const despikedBpm = isDense && stillBpm ? null : bpm && removeSpikes(bpm);
+  const features = Object.fromEntries([
     ...extractTimeFeatures((epochIndex + 1) / EPOCHS_PER_MINUTE),
-    ...(bpm && extractHeartRateFeatures('bpm', bpm, isDense)),
-    ...(bpm && extractHeartRateFeatures('despikedBpm', removeSpikes(bpm), isDense)),
-    ...(stillBpm && extractHeartRateFeatures('stillBpm', stillBpm, isDense)),
-    ...(deviation && extractDeviationFeatures(deviation)),
-    ...(peakG && extractMotionFeatures(peakG)),
-  };
+    ...Object.entries({ bpm, despikedBpm, stillBpm }).flatMap(([name, series]) =>
+      series ? extractHeartRateFeatures(name, series, isDense) : [],
+    ),
+    ...(deviation ? extractDeviationFeatures(deviation) : []),
+    ...(peakG ? extractMotionFeatures(peakG) : []),
+  ]);
   if (isDense) return { inputType: peakG ? 'denseWithMotion' : 'dense', features };
   if (bpm) return { inputType: peakG ? 'sparseWithMotion' : 'sparse', features };
   return { inputType: 'motion', features };

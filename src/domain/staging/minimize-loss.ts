@@ -3,7 +3,7 @@ import { addScaled, calculateDotProduct } from './vector';
 
 const MAX_ITERATION_COUNT = 100;
 const HISTORY_LENGTH = 20;
-const LOSS_TOLERANCE = 1e-7;
+const LOSS_TOLERANCE = 1e-6;
 const SUFFICIENT_DECREASE = 1e-4;
 const MIN_STEP_SIZE = 1e-6;
 
@@ -28,8 +28,9 @@ export function* minimizeLoss(
 ): SlicedComputation<Float64Array> {
   let current = yield* evaluateLoss(new Float64Array(parameterCount));
   let history: Correction[] = [];
+  let scale = 1;
   for (let iteration = 0; iteration < MAX_ITERATION_COUNT; iteration += 1) {
-    const ascent = applyInverseHessian(current.gradient, history);
+    const ascent = applyInverseHessian(current.gradient, history, scale);
     const next = yield* searchLine(evaluateLoss, current, ascent);
     if (current.loss - next.loss < LOSS_TOLERANCE) return next.parameters;
 
@@ -37,19 +38,24 @@ export function* minimizeLoss(
     const gradientChange = addScaled(next.gradient, current.gradient, -1);
     const curvature = calculateDotProduct(parameterChange, gradientChange);
     history = [{ parameterChange, gradientChange, curvature }, ...history].slice(0, HISTORY_LENGTH);
+    scale = curvature / calculateDotProduct(gradientChange, gradientChange);
     current = next;
   }
   return current.parameters;
 }
 
-/** The L-BFGS recursion. `history` is newest first. */
-function applyInverseHessian(vector: Float64Array, history: readonly Correction[]): Float64Array {
+/** The L-BFGS recursion. `history` is newest first, and `scale` is the initial inverse Hessian. */
+function applyInverseHessian(
+  vector: Float64Array,
+  history: readonly Correction[],
+  scale: number,
+): Float64Array {
   const [newest, ...older] = history;
-  if (!newest) return vector;
+  if (!newest) return vector.map((value) => value * scale);
 
   const { parameterChange, gradientChange, curvature } = newest;
   const alpha = calculateDotProduct(parameterChange, vector) / curvature;
-  const result = applyInverseHessian(addScaled(vector, gradientChange, -alpha), older);
+  const result = applyInverseHessian(addScaled(vector, gradientChange, -alpha), older, scale);
   const beta = calculateDotProduct(gradientChange, result) / curvature;
   return addScaled(result, parameterChange, alpha - beta);
 }

@@ -1,4 +1,4 @@
-import { calculateDecay } from './series';
+import { calculateDecay } from './series-statistics';
 import { createStageValues, type StageValues } from './stage-model';
 import { SLEEP_STAGES, type SleepStage } from '../sleep/stages';
 

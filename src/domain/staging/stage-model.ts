@@ -1,6 +1,7 @@
 import { SLEEP_STAGES, type SleepStage } from '../sleep/stages';
 
-/** Feature values by name. */
+export type Feature = [name: string, value: number];
+
 export type Features = Record<string, number>;
 
 export type StageValues = Record<SleepStage, number>;
@@ -20,13 +21,12 @@ export function createStageValues(
 }
 
 export function calculateLogits(model: StageModel, features: Features): StageValues {
-  const entries = Object.entries(model.weights);
-  return createStageValues((stage) =>
-    entries.reduce(
-      (sum, [name, weights]) => sum + weights[stage] * (features[name] ?? 0),
-      model.intercepts[stage],
-    ),
-  );
+  const logits = { ...model.intercepts };
+  for (const [name, weights] of Object.entries(model.weights)) {
+    const value = features[name] ?? 0;
+    for (const stage of SLEEP_STAGES) logits[stage] += weights[stage] * value;
+  }
+  return logits;
 }
 
 export function calculateSoftmax(logits: StageValues): StageValues {

@@ -19,6 +19,7 @@ import { runInSlices } from '../../domain/staging/sliced-computation';
 import type { StageModel } from '../../domain/staging/stage-model';
 import type { TrainingExample } from '../../domain/staging/training-examples';
 import { createFingerprint, selectTrainingNights } from '../../domain/staging/training-nights';
+import { createCoalescedTask } from '../coalesced-task';
 import type { ServiceContext } from '../service-context';
 
 /** Nights without the watch are skipped, so the search covers more nights than are trained on. */
@@ -43,8 +44,7 @@ export class PersonalModelTrainer {
     isTraining: false,
   }));
   private fingerprint = createFingerprint([]);
-  private hasPendingRequest = false;
-  private isProcessingRequests = false;
+  private readonly runRefresh = createCoalescedTask(() => this.refreshModel());
 
   constructor(
     private readonly dependencies: Pick<ServiceContext, 'clock' | 'database' | 'tasks'>,
@@ -59,17 +59,7 @@ export class PersonalModelTrainer {
 
   /** Costs one query when the nights are unchanged. Requests during a training share one rerun. */
   requestTraining(): void {
-    this.hasPendingRequest = true;
-    if (!this.isProcessingRequests) void this.processRequests();
-  }
-
-  private async processRequests(): Promise<void> {
-    this.isProcessingRequests = true;
-    while (this.hasPendingRequest) {
-      this.hasPendingRequest = false;
-      await this.dependencies.tasks.runGuarded('model_training_failed', () => this.refreshModel());
-    }
-    this.isProcessingRequests = false;
+    this.dependencies.tasks.runInBackground('model_training_failed', this.runRefresh);
   }
 
   private async refreshModel(): Promise<void> {

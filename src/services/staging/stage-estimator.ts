@@ -95,7 +95,7 @@ export class StageEstimator {
     if (samples.isErr()) return;
 
     const heartRate = samples.value.flatMap((sample) =>
-      sample.type === 'heartRate' ? [{ at: sample.endAt, bpm: sample.value }] : [],
+      sample.type === 'heartRate' ? [{ at: sample.startAt, bpm: sample.value }] : [],
     );
     session.signals.addReadings({ heartRate, motion: [] });
     session.hasHealthHistory = true;
