@@ -1,0 +1,4 @@
+import { simulateNight } from './simulate-night';
+import { runSimulation } from '../run-simulation';
+
+runSimulation(simulateNight);
