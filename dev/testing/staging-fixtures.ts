@@ -35,7 +35,13 @@ export function generateAtypicalNight(dayOffset: number): GeneratedNight {
     const stage = night.segments.find(({ endAt }) => at < endAt)?.stage ?? 'awake';
     return { at, bpm: Math.round(random.nextGaussian(ATYPICAL_BPM[stage], 1.5)) };
   });
-  return { ...night, heartRate };
+  const biometricSamples = heartRate.map(({ at, bpm }) => ({
+    type: 'heartRate' as const,
+    startAt: at,
+    endAt: at,
+    value: bpm,
+  }));
+  return { ...night, heartRate, biometricSamples };
 }
 
 /** The readings after `afterAt`, up to and including `untilAt`. */

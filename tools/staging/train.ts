@@ -1,18 +1,18 @@
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { format, resolveConfig } from 'prettier';
+
 import { runDatasetCommand } from './run-dataset-command';
 import { createExamplesByInput, trainModels } from './train-models';
 
 const WEIGHTS_PATH = path.join(__dirname, '../../src/domain/staging/shipped-weights.json');
-const DECIMAL_COUNT = 4;
-const INNERMOST_OBJECT_PATTERN = /\{[^{}]*\}/g;
+const DECIMAL_COUNT = 3;
 
-runDatasetCommand('stages:train', (nights) => {
-  const json = JSON.stringify(trainModels(nights.map(createExamplesByInput)), roundNumber, 2);
-  // One line per feature makes the file a table that can be read and compared.
-  const table = json.replace(INNERMOST_OBJECT_PATTERN, (values) => values.replace(/\s+/g, ' '));
-  writeFileSync(WEIGHTS_PATH, `${table}\n`);
+runDatasetCommand('stages:train', async (nights) => {
+  const json = JSON.stringify(trainModels(nights.map(createExamplesByInput)), roundNumber);
+  const options = { ...(await resolveConfig(WEIGHTS_PATH)), filepath: WEIGHTS_PATH };
+  writeFileSync(WEIGHTS_PATH, await format(json, options));
   console.log(`Trained on ${nights.length} nights. Wrote ${path.relative('', WEIGHTS_PATH)}.`);
 });
 
