@@ -12,10 +12,11 @@ import {
   lt,
   lte,
   ne,
+  type SQL,
   sql,
 } from 'drizzle-orm';
 
-import type { Night } from '../../domain/sleep/night';
+import type { Night, NightBounds } from '../../domain/sleep/night';
 import type { LocalDate } from '../../domain/time/local-time';
 import type { Interval } from '../../domain/time/timestamp';
 import type { Transaction } from '../database';
@@ -31,6 +32,10 @@ const isComplete = eq(state, 'complete');
 
 function selectNights(transaction: Transaction) {
   return transaction.select(nightColumns).from(nightsTable);
+}
+
+function matchInterval(interval: Interval): SQL | undefined {
+  return and(gte(endAt, interval.startAt), lte(startAt, interval.endAt));
 }
 
 export async function findNight(transaction: Transaction, nightId: string): Promise<Night | null> {
@@ -104,13 +109,22 @@ export function listNightsInInterval(
   transaction: Transaction,
   interval: Interval,
 ): Promise<Night[]> {
-  return selectNights(transaction)
-    .where(and(gte(endAt, interval.startAt), lte(startAt, interval.endAt)))
-    .orderBy(asc(endAt));
+  return selectNights(transaction).where(matchInterval(interval)).orderBy(asc(endAt));
 }
 
-export function listProcessingNights(transaction: Transaction): Promise<Night[]> {
-  return selectNights(transaction).where(eq(state, 'processing'));
+export async function listNightIdsInInterval(
+  transaction: Transaction,
+  interval: Interval,
+): Promise<string[]> {
+  const rows = await transaction.select({ id }).from(nightsTable).where(matchInterval(interval));
+  return rows.map((row) => row.id);
+}
+
+export function listProcessingNights(transaction: Transaction): Promise<NightBounds[]> {
+  return transaction
+    .select({ id, startAt, endAt })
+    .from(nightsTable)
+    .where(eq(state, 'processing'));
 }
 
 /** Oldest first. */

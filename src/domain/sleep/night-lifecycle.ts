@@ -3,6 +3,7 @@ import {
   getNightInterval,
   getSessionSpan,
   type Night,
+  type NightBounds,
   type NightEnd,
 } from './night';
 import { MAX_SESSION_GAP_MS } from './sessions';
@@ -99,7 +100,7 @@ export function isTooShortForNight(interval: Interval): boolean {
   return getDurationMs(interval) < MIN_NIGHT_DURATION_MIN * MINUTE_MS;
 }
 
-export function getProcessingDeadline(night: Night): Timestamp {
+export function getProcessingDeadline(night: NightBounds): Timestamp {
   return getNightInterval(night).endAt + PROCESSING_TIMEOUT_MS;
 }
 

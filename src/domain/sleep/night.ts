@@ -52,6 +52,8 @@ export interface Night {
   wristTempDelta: number | null;
 }
 
+export type NightBounds = Pick<Night, 'id' | 'startAt' | 'endAt'>;
+
 /** A night between Start and its end. */
 export interface ActiveNight {
   id: string;
@@ -81,7 +83,7 @@ export function getSessionSpan({ sessionStartAt, sessionEndAt }: Night): Interva
 }
 
 /** The interval of an active night is empty. */
-export function getNightInterval({ startAt, endAt }: Night): Interval {
+export function getNightInterval({ startAt, endAt }: NightBounds): Interval {
   return { startAt, endAt: endAt ?? startAt };
 }
 

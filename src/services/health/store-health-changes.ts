@@ -3,7 +3,7 @@ import type { Transaction } from '../../database/database';
 import { listNightIdsOfBiometrics } from '../../database/repositories/biometric-repository';
 import { saveHealthAnchor } from '../../database/repositories/health-sync-repository';
 import {
-  listNightsInInterval,
+  listNightIdsInInterval,
   listProcessingNights,
   markBiometricsStale,
   updateNight,
@@ -12,12 +12,13 @@ import {
   deleteSleepSamples,
   insertSleepSamples,
 } from '../../database/repositories/sleep-sample-repository';
+import { findActiveNight } from '../../database/repositories/tracking-period-repository';
 import type { BiometricType, SleepSample } from '../../domain/sleep/health-samples';
 import { groupIntoChunks } from '../../domain/sleep/history-import';
 import { getNightInterval } from '../../domain/sleep/night';
 import { getProcessingDeadline } from '../../domain/sleep/night-lifecycle';
-import { getSpan } from '../../domain/time/intervals';
-import type { Timestamp } from '../../domain/time/timestamp';
+import { getSpan, hasOverlap } from '../../domain/time/intervals';
+import type { Interval, Timestamp } from '../../domain/time/timestamp';
 import { type RebuildDependencies, rebuildNights } from '../history/rebuild-nights';
 
 interface SleepChanges extends PendingChanges {
@@ -36,10 +37,11 @@ export async function storeSleepChanges(
   const deletedSamples = await deleteSleepSamples(transaction, deletedIds);
   if (anchor !== null) await saveHealthAnchor(transaction, 'sleep', anchor);
 
+  const chunks = await listChunksToRebuild(transaction, [...samples, ...deletedSamples]);
+  if (chunks.length === 0) return false;
+
   let hasChanged = false;
-  // A night that has just ended may have received its samples while it was active.
-  const waitingIntervals = (await listProcessingNights(transaction)).map(getNightInterval);
-  for (const chunk of groupIntoChunks([...samples, ...deletedSamples, ...waitingIntervals])) {
+  for (const chunk of chunks) {
     if (await rebuildNights(transaction, chunk, dependencies)) hasChanged = true;
   }
   for (const night of await listProcessingNights(transaction)) {
@@ -56,11 +58,24 @@ export async function storeBiometricChanges(
   type: BiometricType,
   { samples, deletedIds, anchor }: PendingChanges,
 ): Promise<void> {
-  const nights =
-    samples.length > 0 ? await listNightsInInterval(transaction, getSpan(samples)) : [];
+  const nightIds =
+    samples.length > 0 ? await listNightIdsInInterval(transaction, getSpan(samples)) : [];
   await markBiometricsStale(transaction, [
-    ...nights.map(({ id }) => id),
+    ...nightIds,
     ...(await listNightIdsOfBiometrics(transaction, deletedIds)),
   ]);
   if (anchor !== null) await saveHealthAnchor(transaction, type, anchor);
+}
+
+/** The samples of an active night wait for its end, which puts it among the processing nights. */
+async function listChunksToRebuild(
+  transaction: Transaction,
+  changedSamples: readonly Interval[],
+): Promise<Interval[]> {
+  const night = await findActiveNight(transaction);
+  const activeInterval = night && { startAt: night.startAt, endAt: night.automaticEndAt };
+  return groupIntoChunks([
+    ...changedSamples.filter((sample) => !activeInterval || !hasOverlap(sample, activeInterval)),
+    ...(await listProcessingNights(transaction)).map(getNightInterval),
+  ]);
 }
