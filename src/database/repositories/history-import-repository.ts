@@ -3,13 +3,18 @@ import { getTableColumns } from 'drizzle-orm';
 import type { HistoryImport } from '../../domain/sleep/history-import';
 import type { Timestamp } from '../../domain/time/timestamp';
 import type { Transaction } from '../database';
+import { prepareQuery } from '../prepare-query';
 import { historyImportTable } from '../schema/health';
 import { SINGLE_ROW_ID } from '../schema/single-row';
 
 const { id: idColumn, ...importColumns } = getTableColumns(historyImportTable);
 
+const getImportQuery = prepareQuery((transaction) =>
+  transaction.select(importColumns).from(historyImportTable),
+);
+
 export async function findHistoryImport(transaction: Transaction): Promise<HistoryImport | null> {
-  return (await transaction.select(importColumns).from(historyImportTable).get()) ?? null;
+  return (await getImportQuery(transaction).get()) ?? null;
 }
 
 export async function saveHistoryImport(

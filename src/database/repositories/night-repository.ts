@@ -20,6 +20,7 @@ import type { Night, NightBounds } from '../../domain/sleep/night';
 import type { LocalDate } from '../../domain/time/local-time';
 import type { Interval } from '../../domain/time/timestamp';
 import type { Transaction } from '../database';
+import { prepareQuery } from '../prepare-query';
 import { nightsTable } from '../schema/nights';
 import { splitIntoBatches } from '../split-into-batches';
 
@@ -120,11 +121,12 @@ export async function listNightIdsInInterval(
   return rows.map((row) => row.id);
 }
 
+const getProcessingNightsQuery = prepareQuery((transaction) =>
+  transaction.select({ id, startAt, endAt }).from(nightsTable).where(eq(state, 'processing')),
+);
+
 export function listProcessingNights(transaction: Transaction): Promise<NightBounds[]> {
-  return transaction
-    .select({ id, startAt, endAt })
-    .from(nightsTable)
-    .where(eq(state, 'processing'));
+  return getProcessingNightsQuery(transaction).all();
 }
 
 /** Oldest first. */

@@ -1,9 +1,10 @@
-import { and, between, gte, inArray, lte } from 'drizzle-orm';
+import { and, between, gte, inArray, lte, sql } from 'drizzle-orm';
 
 import type { SleepSample } from '../../domain/sleep/health-samples';
 import { containsInterval, getSpan } from '../../domain/time/intervals';
 import type { Interval } from '../../domain/time/timestamp';
 import type { Transaction } from '../database';
+import { prepareQuery } from '../prepare-query';
 import { sleepSamplesTable } from '../schema/health';
 import { deletedIntervalsTable } from '../schema/nights';
 import { splitIntoBatches } from '../split-into-batches';
@@ -72,13 +73,21 @@ export async function markIntervalDeleted(
     .where(and(between(endAt, interval.startAt, interval.endAt), gte(startAt, interval.startAt)));
 }
 
+const getDeletedIntervalsQuery = prepareQuery((transaction) =>
+  transaction
+    .select()
+    .from(deletedIntervalsTable)
+    .where(
+      and(
+        gte(deletedIntervalsTable.endAt, sql.placeholder('startAt')),
+        lte(deletedIntervalsTable.startAt, sql.placeholder('endAt')),
+      ),
+    ),
+);
+
 export function listDeletedIntervals(
   transaction: Transaction,
   interval: Interval,
 ): Promise<Interval[]> {
-  const table = deletedIntervalsTable;
-  return transaction
-    .select()
-    .from(table)
-    .where(and(gte(table.endAt, interval.startAt), lte(table.startAt, interval.endAt)));
+  return getDeletedIntervalsQuery(transaction).all({ ...interval });
 }

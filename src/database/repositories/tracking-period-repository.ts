@@ -3,18 +3,21 @@ import { and, eq, gte, isNull, lte, or } from 'drizzle-orm';
 import type { ActiveNight, NightEnd, TrackingPeriod } from '../../domain/sleep/night';
 import type { Interval } from '../../domain/time/timestamp';
 import type { Transaction } from '../database';
+import { prepareQuery } from '../prepare-query';
 import { trackingPeriodsTable } from '../schema/nights';
 
 const { id, nightId, startAt, automaticEndAt, endAt, endReason, entitlement, isAway } =
   trackingPeriodsTable;
 
-export async function findActiveNight(transaction: Transaction): Promise<ActiveNight | null> {
-  const activeNight = await transaction
+const getActiveNightQuery = prepareQuery((transaction) =>
+  transaction
     .select({ id, startAt, automaticEndAt, entitlement, isAway })
     .from(trackingPeriodsTable)
-    .where(isNull(endAt))
-    .get();
-  return activeNight ?? null;
+    .where(isNull(endAt)),
+);
+
+export async function findActiveNight(transaction: Transaction): Promise<ActiveNight | null> {
+  return (await getActiveNightQuery(transaction).get()) ?? null;
 }
 
 /** Includes the active period unless it starts after `interval`. */

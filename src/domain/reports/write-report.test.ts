@@ -122,7 +122,7 @@ describe('recommendations', () => {
 
     expect(recommendations[0]).toEqual({
       title: 'Start 25 minutes earlier',
-      text: expect.stringMatching(/25 minutes a night further behind.* 2h 55m more/),
+      text: expect.stringMatching(/25 minutes a night further behind.* 2h 55m a week/),
     });
   });
 
