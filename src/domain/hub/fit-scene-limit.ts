@@ -1,4 +1,4 @@
-import type { PlannedScene } from './hub-scene';
+import { mergeScenes, type PlannedScene } from './hub-scene';
 import { calculateSum } from '../math/statistics';
 
 /** A sunrise's minimum level and its power-on each need a scene of their own. */
@@ -53,26 +53,13 @@ function createGroup(scenes: readonly PlannedScene[]): SceneGroup {
 function mergeRampScenes({ rampScenes, rampSceneBudget }: SceneGroup): PlannedScene[] {
   const getBoundary = (index: number): number =>
     Math.floor((index * rampScenes.length) / rampSceneBudget);
-  return Array.from({ length: rampSceneBudget }, (_, index) =>
-    rampScenes.slice(getBoundary(index), getBoundary(index + 1)).reduce(mergeScenes),
-  );
-}
-
-function mergeScenes(earlier: PlannedScene, later: PlannedScene): PlannedScene {
-  const writes = new Map(
-    [...earlier.writes, ...later.writes].map((write) => [
-      `${write.deviceId}/${write.characteristic}`,
-      write,
-    ]),
-  );
-  return {
-    ...earlier,
-    fireAt: later.fireAt,
-    writes: [...writes.values()],
-    logEntries: earlier.logEntries.map((entry) => ({
+  return Array.from({ length: rampSceneBudget }, (_, index) => {
+    const scene = rampScenes.slice(getBoundary(index), getBoundary(index + 1)).reduce(mergeScenes);
+    const logEntries = scene.logEntries.map((entry) => ({
       ...entry,
-      at: later.fireAt,
-      endAt: Math.max(entry.endAt, later.fireAt),
-    })),
-  };
+      at: scene.fireAt,
+      endAt: Math.max(entry.endAt, scene.fireAt),
+    }));
+    return { ...scene, logEntries };
+  });
 }

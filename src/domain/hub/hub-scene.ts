@@ -33,3 +33,14 @@ export interface PlannedScene extends Omit<HubScene, 'key'> {
 export interface ScheduledScene extends PlannedScene, HubScene {
   homeId: string;
 }
+
+/** One scene, at the later time, that leaves the devices as the two would. */
+export function mergeScenes<Scene extends PlannedScene>(earlier: Scene, later: Scene): Scene {
+  const writes = new Map(
+    [...earlier.writes, ...later.writes].map((write) => [
+      `${write.deviceId}/${write.characteristic}`,
+      write,
+    ]),
+  );
+  return { ...earlier, fireAt: later.fireAt, writes: [...writes.values()] };
+}

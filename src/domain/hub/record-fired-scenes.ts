@@ -1,4 +1,4 @@
-import type { PlannedScene } from './hub-scene';
+import { mergeScenes, type PlannedScene } from './hub-scene';
 import { addExpectedWrites, findRestorePoint } from '../devices/restore-point';
 import { addUnique, type AutomationState, updateProgress } from '../recipes/automation-state';
 import { removeRestorePoints } from '../recipes/automation-transitions';
@@ -11,13 +11,15 @@ import type { Timestamp } from '../time/timestamp';
 export function recordFiredScenes(state: AutomationState, now: Timestamp): AutomationState {
   const firedScenes = state.hubScenes.filter((scene) => scene.fireAt <= now);
   if (firedScenes.length === 0) return state;
-  const hubScenes = state.hubScenes.filter((scene) => scene.fireAt > now);
-  return firedScenes
-    .sort((first, second) => first.fireAt - second.fireAt)
-    .reduce((next, scene) => recordWrites(recordSceneFiring(next, scene), scene), {
-      ...state,
-      hubScenes,
-    });
+
+  firedScenes.sort((first, second) => first.fireAt - second.fireAt);
+  let nextState = { ...state, hubScenes: state.hubScenes.filter((scene) => scene.fireAt > now) };
+  for (const group of new Set(firedScenes.map((scene) => scene.group))) {
+    // Merged, so that a person who later chooses one of the ramp's earlier values is noticed.
+    const scene = firedScenes.filter((other) => other.group === group).reduce(mergeScenes);
+    nextState = recordWrites(recordSceneFiring(nextState, scene), scene);
+  }
+  return nextState;
 }
 
 function recordSceneFiring(state: AutomationState, scene: PlannedScene): AutomationState {

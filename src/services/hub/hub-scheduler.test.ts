@@ -148,6 +148,18 @@ describe('a trigger whose time has passed', () => {
 
     expect(scenario.listValues('thermostat')).toEqual([20, 18, 22]);
   });
+
+  it("is not undone after a person chose one of its ramp's values while the app was not running", async () => {
+    const scenario = await startHubScenario();
+    scenario.phone.terminateApp();
+    await scenario.advanceTo('03:00');
+    scenario.phone.home.changeDevice('thermostat', { targetTemp: 20 });
+
+    await scenario.launchApp();
+    await scenario.endNight();
+
+    expect(scenario.getDeviceState('thermostat').targetTemp).toBe(20);
+  });
 });
 
 describe('cleaning up', () => {

@@ -9,6 +9,7 @@ import { assignSceneKeys } from '../../domain/hub/assign-scene-keys';
 import { getHubAvailability, type HubAvailability } from '../../domain/hub/hub-availability';
 import type { PlannedScene, ScheduledScene } from '../../domain/hub/hub-scene';
 import { getNextPostponementAt } from '../../domain/hub/hub-timing';
+import type { AutomationState } from '../../domain/recipes/automation-state';
 import { canRunRecipes, type NightSession } from '../../domain/recipes/night-session';
 import { createCoalescedTask } from '../coalesced-task';
 import type { DeviceRegistryState } from '../devices/device-registry';
@@ -59,14 +60,13 @@ export class HubScheduler {
     const requestSync = (): void => this.requestSync();
     tasks.runOnForeground('hub_sync_failed', this.syncScenes);
     automationState.events.on('change', (state, previous) => {
-      const isOwnChange = state.hubScenes !== previous.hubScenes;
-      if (!isOwnChange) requestSync();
+      if (needsNewPlan(state, previous)) requestSync();
     });
     recipeLibrary.store.subscribe(requestSync);
     settings.store.subscribe(requestSync);
     deviceRegistry.stateTracker.events.on('externalChange', requestSync);
     deviceRegistry.store.subscribe((registry, previous) => {
-      if (hasPlanInputChanged(registry, previous)) requestSync();
+      if (hasRegistryChanged(registry, previous)) requestSync();
     });
     stageTracker.store.subscribe((_, previous) => {
       if (!previous.observation) requestSync();
@@ -161,12 +161,27 @@ export class HubScheduler {
 }
 
 /** The steps of a live ramp change `states` too, but need no new plan. */
-function hasPlanInputChanged(
-  registry: DeviceRegistryState,
-  previous: DeviceRegistryState,
-): boolean {
+function hasRegistryChanged(registry: DeviceRegistryState, previous: DeviceRegistryState): boolean {
   return (
     registry.states === previous.states ||
     Object.keys(registry.states).length !== Object.keys(previous.states).length
   );
+}
+
+/**
+ * A repeated firing changes only the states that the hub's ramps start from, so one plan after its
+ * last action is enough.
+ */
+function needsNewPlan(state: AutomationState, previous: AutomationState): boolean {
+  const isOwnChange = state.hubScenes !== previous.hubScenes;
+  const listPlanInputs = ({
+    progress,
+    restorePoints,
+    runningActions,
+  }: AutomationState): unknown[] => [
+    progress,
+    restorePoints.map((point) => point.originalState),
+    runningActions.length > 0,
+  ];
+  return !isOwnChange && !dequal(listPlanInputs(state), listPlanInputs(previous));
 }

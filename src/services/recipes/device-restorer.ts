@@ -1,7 +1,7 @@
 import type { AutomationStateStore } from './automation-state-store';
 import type { DeviceState } from '../../domain/devices/device';
-import type { RampStep } from '../../domain/devices/ramp';
 import { findDevice } from '../../domain/devices/device-roles';
+import type { RampStep } from '../../domain/devices/ramp';
 import {
   addExpectedWrites,
   findRestorePoint,

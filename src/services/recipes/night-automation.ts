@@ -56,7 +56,10 @@ export class NightAutomation {
     this.dependencies.recipeRunner.handleObservation(observation);
   }
 
-  /** The restore and the removal of the hub's scenes follow in the background. */
+  /**
+   * The restore and the removal of the hub's scenes follow in the background. A launch without an
+   * active night calls it too, to finish what is still pending.
+   */
   async endNight(): Promise<void> {
     const saving = this.dependencies.automationState.updateState((state) => ({
       ...state,
@@ -65,11 +68,6 @@ export class NightAutomation {
     this.setSession(null);
     this.dependencies.deviceRestorer.requestRestore();
     await saving;
-  }
-
-  /** At a launch without an active night: finishes whatever the last night's end left undone. */
-  cleanUp(): Promise<void> {
-    return this.endNight();
   }
 
   /** Waits for the restore and the scenes' removal, because their records are about to be wiped. */
