@@ -78,7 +78,7 @@ export function HypnogramShapes({
 
   const axis = interval ?? { startAt: firstSegment.startAt, endAt: lastSegment.endAt };
   const { bars, connectors } = layOutHypnogram(segments, axis, width, variant);
-  const { barHeight, barRadius, connectorWidth } = HYPNOGRAM_METRICS[variant];
+  const { barHeight, barRadius } = HYPNOGRAM_METRICS[variant];
   const height = getHypnogramHeight(variant);
   const getColor = (stage: RecordedStage): string =>
     !focusedStages || focusedStages.includes(stage) ? stageColors[stage] : colors.unfocused;
@@ -104,8 +104,8 @@ export function HypnogramShapes({
         </LinearGradient>
       </Defs>
       <G fill={`url(#${gradientId})`} fillOpacity={CONNECTOR_OPACITY}>
-        {connectors.map(({ x, ...connector }, index) => (
-          <Rect key={index} x={x - connectorWidth / 2} width={connectorWidth} {...connector} />
+        {connectors.map((connector, index) => (
+          <Rect key={index} {...connector} />
         ))}
       </G>
       {bars.map(({ stage, ...bar }, index) => (

@@ -29,7 +29,7 @@ it('draws sleep without a stage on the core row', () => {
 it('connects adjacent segments', () => {
   const { connectors } = layOutSegments(['deep', 0, 500], ['rem', 500, 1000]);
 
-  expect(connectors).toEqual([{ x: 50, y: 63, height: 84 }]);
+  expect(connectors).toEqual([{ x: 49.4, y: 63, width: 1.2, height: 84 }]);
 });
 
 it('does not connect segments across missing data', () => {

@@ -12,7 +12,7 @@ export type HypnogramVariant = keyof typeof HYPNOGRAM_METRICS;
 
 export interface HypnogramLayout {
   bars: { stage: RecordedStage; x: number; y: number; width: number }[];
-  connectors: { x: number; y: number; height: number }[];
+  connectors: { x: number; y: number; width: number; height: number }[];
 }
 
 export function getHypnogramHeight(variant: HypnogramVariant): number {
@@ -32,7 +32,7 @@ export function layOutHypnogram(
   width: number,
   variant: HypnogramVariant,
 ): HypnogramLayout {
-  const { barHeight, minBarWidth } = HYPNOGRAM_METRICS[variant];
+  const { barHeight, minBarWidth, connectorWidth } = HYPNOGRAM_METRICS[variant];
   const getX = (at: number): number =>
     ((at - interval.startAt) / (interval.endAt - interval.startAt)) * width;
 
@@ -47,7 +47,9 @@ export function layOutHypnogram(
     if (previous?.endAt !== startAt) return [];
     const previousY = getStageCenterY(previous.stage, variant);
     const y = getStageCenterY(stage, variant);
-    return [{ x: getX(startAt), y: Math.min(previousY, y), height: Math.abs(y - previousY) }];
+    const x = getX(startAt) - connectorWidth / 2;
+    const height = Math.abs(y - previousY);
+    return [{ x, y: Math.min(previousY, y), width: connectorWidth, height }];
   });
 
   return { bars, connectors };
