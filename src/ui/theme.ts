@@ -47,6 +47,9 @@ export const colors = {
   scoreTrack: applyOpacity('#FFFFFF', 0.12),
   trendLine: '#DDE2F4',
   trendFill: '#98A6E8',
+  chartBar: '#6E79A6',
+  gridLine: applyOpacity('#B8C6FF', 0.07),
+  baseline: applyOpacity('#A9B1C7', 0.55),
 };
 
 export const stageColors: Record<RecordedStage, string> = {
