@@ -56,7 +56,7 @@ export function validateDraft(
     }));
 }
 
-function validateRow(
+export function validateRow(
   row: ActionDraft,
   catalog: DeviceCatalog,
   format: ValueFormat,
