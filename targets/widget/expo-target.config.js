@@ -1,0 +1,12 @@
+/** @type {import('@bacons/apple-targets/app.plugin').ConfigFunction} */
+module.exports = (config) => ({
+  type: 'widget',
+  displayName: 'Sleep Home',
+  bundleIdentifier: '.widget',
+  deploymentTarget: '26.1',
+  colors: { $accent: '#FFB85C', $widgetBackground: '#070A14' },
+  frameworks: ['ActivityKit', 'AlarmKit', 'AppIntents'],
+  entitlements: {
+    'com.apple.security.application-groups': [`group.${config.ios.bundleIdentifier}`],
+  },
+});
