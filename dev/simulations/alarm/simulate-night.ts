@@ -6,15 +6,10 @@ import { HOUR_MS, MINUTE_MS } from '../../../src/domain/time/duration';
 import type { Timestamp } from '../../../src/domain/time/timestamp';
 import { Random } from '../../generators/random';
 import { type ObservedRing, recordRings } from '../../testing/record-rings';
+import type { NightResult } from '../run-simulation';
 
 const STEP_MS = MINUTE_MS / 2;
 const MORNING_LENGTH_MS = HOUR_MS;
-
-export interface NightResult {
-  violations: string[];
-  /** The first ring, such as `early watch`, or `none`. */
-  firstRing: string;
-}
 
 /** Runs one night and the following days. The same seed gives the same night. */
 export async function simulateNight(seed: number): Promise<NightResult> {
@@ -40,7 +35,7 @@ export async function simulateNight(seed: number): Promise<NightResult> {
   }
   const [ring] = rings;
   const firstRing = ring ? `${ring.at < targetAt ? 'early' : 'on time'} ${ring.output}` : 'none';
-  return { violations, firstRing };
+  return { violations, outcome: `First ring ${firstRing}` };
 }
 
 /** Applies the faults and answers the alarm until it is stopped. Returns the missed rings. */
