@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+
+import { ROLE_ICONS } from './device-roles';
+import { Span, Text } from './Text';
+import { colors } from './theme';
+import { TRIGGER_COLORS } from './triggers';
+import type { SentencePart } from '../domain/recipes/recipe-sentence';
+
+const SUBJECT_COLORS: Record<NonNullable<SentencePart['subject']>, string> = {
+  ...TRIGGER_COLORS,
+  light: ROLE_ICONS.light.color,
+  thermostat: ROLE_ICONS.thermostat.color,
+  fan: ROLE_ICONS.fan.color,
+  ignore: colors.primary,
+};
+
+/** A value stays on the line of its noun, as in "lamp to 5%". */
+const LAST_TWO_SPACES_PATTERN = / (?=\S+( \S+)?$)/g;
+const NO_BREAK_SPACE = '\u00A0';
+
+export function RecipeSentence({ parts }: { parts: readonly SentencePart[] }): ReactNode {
+  return (
+    <Text variant="bodySerif">
+      {parts.map(({ text, subject }, index) =>
+        subject === null ? (
+          text
+        ) : (
+          <Span key={index} color={SUBJECT_COLORS[subject]}>
+            {text.replace(LAST_TWO_SPACES_PATTERN, NO_BREAK_SPACE)}
+          </Span>
+        ),
+      )}
+    </Text>
+  );
+}
