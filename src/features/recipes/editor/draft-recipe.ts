@@ -1,0 +1,20 @@
+import type { DeviceCatalog } from '../../../domain/devices/device';
+import { buildRecipe, type Recipe } from '../../../domain/recipes/recipe';
+import type { RecipeDraft, ValueFormat } from '../../../domain/recipes/recipe-draft';
+import { validateDraft } from '../../../domain/recipes/validate-draft';
+
+const UNSAVED_ID = 'unsaved';
+
+/** The valid rows of `draft`, as the most recently updated recipe. For previews and warnings. */
+export function buildDraftRecipe(
+  draft: RecipeDraft,
+  catalog: DeviceCatalog,
+  format: ValueFormat,
+): Recipe {
+  const actions = draft.actions.flatMap((row) =>
+    validateDraft({ ...draft, name: UNSAVED_ID, actions: [row] }, catalog, format)
+      .map((input) => input.actions)
+      .unwrapOr([]),
+  );
+  return buildRecipe({ ...draft, actions }, Number.MAX_SAFE_INTEGER, () => UNSAVED_ID);
+}
