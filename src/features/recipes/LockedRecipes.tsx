@@ -11,12 +11,13 @@ import { Artwork } from '../../ui/Artwork';
 import { LockedFeature } from '../../ui/LockedFeature';
 import { spacing } from '../../ui/theme';
 
-/** Fills a screen that has no recipes to show. */
+/** The locked state for a whole screen. */
 export function LockedRecipes(): ReactNode {
+  const hasRecipes = useRecipes().length > 0;
   return (
     <View style={styles.container}>
       <Artwork name="empty-recipes" fit="contain" style={styles.artwork} />
-      <RecipeExamples />
+      {!hasRecipes && <RecipeExamples />}
       <LockedNotice />
     </View>
   );

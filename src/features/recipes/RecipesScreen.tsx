@@ -2,13 +2,14 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { HubScheduleCard } from './HubScheduleCard';
 import { LockedNotice, LockedRecipes } from './LockedRecipes';
 import { NoRecipes } from './NoRecipes';
 import { RecipeList } from './RecipeList';
 import { StarterRecipes } from './StarterRecipes';
+import { useHubSchedule } from '../../state/use-hub-schedule';
 import { useIsUnlocked, usePaywallGate } from '../../state/use-paywall-gate';
 import { useRecipes } from '../../state/use-recipes';
+import { HubScheduleCard } from '../../ui/HubScheduleCard';
 import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
 import { TabHeader } from '../../ui/TabHeader';
@@ -16,6 +17,7 @@ import { spacing } from '../../ui/theme';
 
 export function RecipesScreen(): ReactNode {
   const recipes = useRecipes();
+  const hubSchedule = useHubSchedule();
   const isUnlocked = useIsUnlocked('recipes');
   const openPath = usePaywallGate('recipes');
 
@@ -56,7 +58,7 @@ export function RecipesScreen(): ReactNode {
         isUnlocked ? (
           <>
             <StarterRecipes />
-            <HubScheduleCard />
+            <HubScheduleCard style={styles.hubCard} {...hubSchedule} />
           </>
         ) : null
       }
@@ -64,4 +66,7 @@ export function RecipesScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ header: { marginBottom: spacing.xxs } });
+const styles = StyleSheet.create({
+  header: { marginBottom: spacing.xxs },
+  hubCard: { marginTop: spacing.xl },
+});

@@ -46,9 +46,7 @@ describe('listRecipeWarnings', () => {
   it('warns about a wake window recipe without an alarm', () => {
     const recipe = createRecipe('wake_window', { 'lamp.brightness': 60 });
 
-    expect(listWarnings(recipe, { isAlarmEnabled: false })).toEqual([
-      'Won’t run until you set an alarm',
-    ]);
+    expect(listWarnings(recipe, { isAlarmEnabled: false })).toEqual(['Won’t run without an alarm']);
   });
 });
 

@@ -6,7 +6,7 @@ import { listRecipeOverrides, type RecipeOverride } from '../../domain/recipes/r
 
 const MAX_NAMED_DEVICE_COUNT = 2;
 
-export const NO_ALARM_WARNING = 'Won’t run until you set an alarm';
+export const NO_ALARM_WARNING = 'Won’t run without an alarm';
 
 interface WarningContext {
   catalog: DeviceCatalog;

@@ -1,7 +1,7 @@
 import type { DeviceCatalog } from '../../../domain/devices/device';
 import { buildRecipe, type Recipe } from '../../../domain/recipes/recipe';
 import type { RecipeDraft, ValueFormat } from '../../../domain/recipes/recipe-draft';
-import { validateDraft } from '../../../domain/recipes/validate-draft';
+import { validateRow } from '../../../domain/recipes/validate-draft';
 
 const UNSAVED_ID = 'unsaved';
 
@@ -11,10 +11,6 @@ export function buildDraftRecipe(
   catalog: DeviceCatalog,
   format: ValueFormat,
 ): Recipe {
-  const actions = draft.actions.flatMap((row) =>
-    validateDraft({ ...draft, name: UNSAVED_ID, actions: [row] }, catalog, format)
-      .map((input) => input.actions)
-      .unwrapOr([]),
-  );
+  const actions = draft.actions.flatMap((row) => validateRow(row, catalog, format).unwrapOr([]));
   return buildRecipe({ ...draft, actions }, Number.MAX_SAFE_INTEGER, () => UNSAVED_ID);
 }
