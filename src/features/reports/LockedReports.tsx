@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+
+import { openPaywall } from '../../state/use-paywall-gate';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { Screen } from '../../ui/Screen';
+import { Toolbar } from '../../ui/Toolbar';
+
+export function LockedReports(): ReactNode {
+  return (
+    <Screen toolbar={<Toolbar title="Weekly reports" />}>
+      <EmptyState
+        isLarge
+        artwork="empty-report"
+        title="Your week, explained"
+        message="Each Monday, a summary of your nights and three things to try, written on your iPhone."
+      >
+        <Button label="Unlock with Sleep Home Plus" onPress={() => openPaywall()} />
+      </EmptyState>
+    </Screen>
+  );
+}
