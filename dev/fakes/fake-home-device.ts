@@ -1,3 +1,4 @@
+import { DEFAULT_RANGES } from '../../src/domain/devices/default-ranges';
 import {
   type Characteristic,
   CHARACTERISTICS,
@@ -9,16 +10,6 @@ import {
 } from '../../src/domain/devices/device';
 
 export const DEFAULT_HOME_ID = 'home';
-
-/** HomeKit's defaults, which an accessory may override. */
-const DEFAULT_RANGES: Record<Characteristic, ValueRange> = {
-  power: { min: 0, max: 1, step: 1 },
-  brightness: { min: 0, max: 100, step: 1 },
-  fanSpeed: { min: 0, max: 100, step: 1 },
-  targetTemp: { min: 10, max: 38, step: 0.1 },
-  heatingThreshold: { min: 0, max: 25, step: 0.1 },
-  coolingThreshold: { min: 10, max: 35, step: 0.1 },
-};
 
 export interface DeviceFields extends Omit<DeviceState, 'power'> {
   power?: boolean | number;

@@ -4,20 +4,26 @@ import type { SqlConnection, SqlValue } from '../platform/sql-connection';
 
 /**
  * Opens the file with the first statement, so that a failure to open it fails the launch, which
- * the user can try again.
+ * the user can try again. `createDirectory` resolves to the path of the file's directory. Without
+ * it, the file is in expo-sqlite's default directory.
  */
-export function createSqliteConnection(fileName: string): SqlConnection {
+export function createSqliteConnection(
+  fileName: string,
+  createDirectory?: () => Promise<string>,
+): SqlConnection {
   let opening: Promise<SQLiteDatabase> | null = null;
 
-  const openFile = (): Promise<SQLiteDatabase> =>
-    (opening ??= openDatabaseAsync(fileName).catch((error: unknown) => {
+  const openDatabase = async (): Promise<SQLiteDatabase> =>
+    openDatabaseAsync(fileName, {}, await createDirectory?.());
+  const getDatabase = (): Promise<SQLiteDatabase> =>
+    (opening ??= openDatabase().catch((error: unknown) => {
       opening = null;
       throw error;
     }));
 
   return {
     execute: async (sql, parameters) => {
-      const statement = await (await openFile()).prepareAsync(sql);
+      const statement = await (await getDatabase()).prepareAsync(sql);
       try {
         const result = await statement.executeForRawResultAsync<Record<string, SqlValue>>([
           ...parameters,
