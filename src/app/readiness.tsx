@@ -1,7 +1,1 @@
-import type { ReactNode } from 'react';
-
-import { Sheet } from '../ui/Sheet';
-
-export default function Route(): ReactNode {
-  return <Sheet title="Readiness" />;
-}
+export { ReadinessSheet as default } from '../features/tonight/ReadinessSheet';

@@ -1,12 +1,1 @@
-import type { ReactNode } from 'react';
-
-import { Screen } from '../../ui/Screen';
-import { TabHeader } from '../../ui/TabHeader';
-
-export default function Route(): ReactNode {
-  return (
-    <Screen>
-      <TabHeader title="Tonight" />
-    </Screen>
-  );
-}
+export { TonightScreen as default } from '../../features/tonight/TonightScreen';

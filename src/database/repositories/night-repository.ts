@@ -172,3 +172,10 @@ export async function updateNight(
 export async function deleteNight(transaction: Transaction, nightId: string): Promise<void> {
   await transaction.delete(nightsTable).where(eq(id, nightId));
 }
+
+/** Whether the sleeper has tapped Start night for any stored night. */
+export async function hasStartedNight(transaction: Transaction): Promise<boolean> {
+  const isStarted = eq(nightColumns.isStarted, true);
+  const rows = await transaction.select({ id }).from(nightsTable).where(isStarted).limit(1);
+  return rows.length > 0;
+}

@@ -92,9 +92,10 @@ export class Formatter {
     return `${startTime}–${this.formatTime(endAt, utcOffsetMin)}`;
   }
 
-  /** `6:30–7:00`. */
+  /** `6:30–7:00`, or `7:00` for an empty interval. */
   formatShortTimeRange({ startAt, endAt }: Interval, utcOffsetMin?: number): string {
-    return [startAt, endAt].map((at) => this.formatShortTime(at, utcOffsetMin)).join('–');
+    const times = startAt === endAt ? [endAt] : [startAt, endAt];
+    return times.map((at) => this.formatShortTime(at, utcOffsetMin)).join('–');
   }
 
   formatDate(date: LocalDate, style: DateStyle): string {

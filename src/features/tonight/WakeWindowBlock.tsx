@@ -1,0 +1,64 @@
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { summarizeWakeWindow } from './wake-summary';
+import type { Timestamp } from '../../domain/time/timestamp';
+import { useActiveNight } from '../../state/use-active-night';
+import { useFormatter } from '../../state/use-formatter';
+import { useNextWakeWindow } from '../../state/use-next-wake-window';
+import { useServices } from '../../state/use-services';
+import { useSettings } from '../../state/use-settings';
+import { Icon } from '../../ui/Icon';
+import { Text } from '../../ui/Text';
+import { colors, sizes, spacing } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+
+/** A longer value, such as `06:30–07:00`, would reach the moon at full size. */
+const MAX_FULL_SIZE_LENGTH = 9;
+
+export function WakeWindowBlock({ now }: { now: Timestamp }): ReactNode {
+  const snoozeEndAt = useStore(useServices().alarmController.store, (state) => state.snoozeEndAt);
+  const nightStartAt = useActiveNight()?.startAt ?? null;
+  const { goalMin } = useSettings();
+  const { label, value, sentence } = summarizeWakeWindow(
+    { ...useNextWakeWindow(now), now, goalMin, snoozeEndAt, nightStartAt },
+    useFormatter(),
+  );
+
+  return (
+    <Touchable
+      accessibilityHint="Opens the alarm"
+      onPress={() => router.navigate('/alarm')}
+      style={styles.block}
+    >
+      <View style={styles.labelRow}>
+        <Text variant="secondary" color={colors.onImage} style={styles.label}>
+          {label}
+        </Text>
+        <Icon icon={ChevronRight} color={colors.onImage} size={sizes.smallIcon} />
+      </View>
+      <Text
+        variant="displayLarge"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={value.length > MAX_FULL_SIZE_LENGTH && styles.longValue}
+      >
+        {value}
+      </Text>
+      <Text variant="secondary" color={colors.primary}>
+        {sentence}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The moon is in the remaining width.
+  block: { width: '85%', marginTop: spacing.md, gap: 1 },
+  labelRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
+  label: { flexShrink: 1 },
+  longValue: { fontSize: 53 },
+});

@@ -1,0 +1,83 @@
+import type { DeviceCatalog, DeviceRole } from '../../domain/devices/device';
+import type { DeviceCommand } from '../../domain/devices/ramp';
+import type { Formatter } from '../../domain/format/formatter';
+import { capitalizeText, formatCount, formatPercent } from '../../domain/format/text-format';
+import { findActionProblem } from '../../domain/recipes/action-problems';
+import { type Recipe, TRIGGER_STAGES, type TriggerStage } from '../../domain/recipes/recipe';
+import { listRecipeTasks } from '../../domain/recipes/recipe-tasks';
+import type { DeviceTask } from '../../domain/recipes/select-recipe-actions';
+
+const ROLE_ORDER: readonly DeviceRole[] = ['light', 'thermostat', 'fan'];
+
+/** What all recipes with one trigger do. */
+export interface RecipeStep {
+  triggerStage: TriggerStage;
+  /** The first role that `text` names. */
+  role: DeviceRole;
+  /** `Lamp off, 18°` */
+  text: string;
+}
+
+/** Returns the enabled recipes that have a valid action, without their invalid actions. */
+export function listActiveRecipes(recipes: readonly Recipe[], catalog: DeviceCatalog): Recipe[] {
+  return recipes
+    .map((recipe) => ({
+      ...recipe,
+      actions: recipe.actions.filter((action) => !findActionProblem(action, catalog)),
+    }))
+    .filter(({ enabled, actions }) => enabled && actions.length > 0);
+}
+
+/** Lists one step per trigger, in the order of a night. */
+export function listRecipeSteps(
+  activeRecipes: readonly Recipe[],
+  catalog: DeviceCatalog,
+  formatter: Formatter,
+): RecipeStep[] {
+  return TRIGGER_STAGES.flatMap((triggerStage) => {
+    const recipes = activeRecipes.filter((recipe) => recipe.triggerStage === triggerStage);
+    const tasks = listWinningTasks(recipes, catalog);
+    const groups = ROLE_ORDER.map((role) => ({
+      role,
+      tasks: tasks.filter(({ device }) => device.role === role),
+    })).filter((group) => group.tasks.length > 0);
+
+    const text = groups
+      .map((group, index) => describeGroup(group, index === 0, formatter))
+      .join(', ');
+    return groups[0] ? [{ triggerStage, role: groups[0].role, text: capitalizeText(text) }] : [];
+  });
+}
+
+/** Keeps each device's task from the most recently updated recipe. */
+function listWinningTasks(recipes: readonly Recipe[], catalog: DeviceCatalog): DeviceTask[] {
+  const tasks = [...recipes]
+    .sort((first, second) => first.updatedAt - second.updatedAt)
+    .flatMap((recipe) => listRecipeTasks(recipe, catalog));
+  return [...new Map(tasks.map((task) => [task.device.id, task])).values()];
+}
+
+function describeGroup(
+  { role, tasks }: { role: DeviceRole; tasks: readonly DeviceTask[] },
+  isFirst: boolean,
+  formatter: Formatter,
+): string {
+  const [target, ...otherTargets] = new Set(
+    tasks.map(({ command }) => formatTarget(command, role, formatter)),
+  );
+  if (target === undefined || otherTargets.length > 0) return formatCount(tasks.length, role);
+  if (role === 'thermostat') return isFirst ? `room ${target}` : target;
+  if (tasks.length > 1) return `${role}s ${target}`;
+  const isLamp = role === 'light' && tasks.some(({ device }) => /lamp/i.test(device.name));
+  return `${isLamp ? 'lamp' : role} ${target}`;
+}
+
+function formatTarget(
+  { power, value }: DeviceCommand,
+  role: DeviceRole,
+  formatter: Formatter,
+): string {
+  if (power === 'off') return 'off';
+  if (value === null) return 'on';
+  return role === 'thermostat' ? formatter.formatDegrees(value) : formatPercent(value);
+}
