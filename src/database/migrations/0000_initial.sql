@@ -208,6 +208,7 @@ CREATE TABLE `settings` (
 	`temp_unit` text NOT NULL,
 	`entitlement` text NOT NULL,
 	`entitlement_expires_at` integer,
+	`entitlement_will_renew` integer,
 	`is_onboarded` integer NOT NULL,
 	`first_launch_at` integer NOT NULL,
 	`home_id` text,

@@ -9,6 +9,7 @@ export const settingsTable = sqliteTable('settings', {
   tempUnit: text().$type<TemperatureUnit>().notNull(),
   entitlement: text().$type<Entitlement>().notNull(),
   entitlementExpiresAt: integer(),
+  entitlementWillRenew: integer({ mode: 'boolean' }),
   isOnboarded: integer({ mode: 'boolean' }).notNull(),
   firstLaunchAt: integer().notNull(),
   homeId: text(),
