@@ -7,8 +7,8 @@ import {
 } from '../../domain/staging/estimate-agreement';
 import { collapseRuns, type StageEstimate } from '../../domain/staging/estimate-stages';
 import type { Transaction } from '../database';
+import { prepareQuery } from '../prepare-query';
 import { stageEstimatesTable } from '../schema/staging';
-import { splitIntoBatches } from '../split-into-batches';
 
 /** Returns the newest estimate of each run of one stage, oldest first. */
 export function listEstimateRuns(
@@ -23,23 +23,34 @@ export function listEstimateRuns(
     .orderBy(asc(stageStartAt));
 }
 
+const getUpsertRunQuery = prepareQuery((transaction) =>
+  transaction
+    .insert(stageEstimatesTable)
+    .values({
+      nightId: sql.placeholder('nightId'),
+      stage: sql.placeholder('stage'),
+      stageStartAt: sql.placeholder('stageStartAt'),
+      observedAt: sql.placeholder('observedAt'),
+      evidence: sql.placeholder('evidence'),
+      recentChangeCount: sql.placeholder('recentChangeCount'),
+    })
+    .onConflictDoUpdate({
+      target: [stageEstimatesTable.nightId, stageEstimatesTable.stageStartAt],
+      set: {
+        observedAt: sql`excluded.observed_at`,
+        evidence: sql`excluded.evidence`,
+        recentChangeCount: sql`excluded.recent_change_count`,
+      },
+    }),
+);
+
 export async function saveEstimates(
   transaction: Transaction,
   nightId: string,
   estimates: readonly StageEstimate[],
 ): Promise<void> {
-  for (const runs of splitIntoBatches(collapseRuns(estimates))) {
-    await transaction
-      .insert(stageEstimatesTable)
-      .values(runs.map((run) => ({ ...run, nightId })))
-      .onConflictDoUpdate({
-        target: [stageEstimatesTable.nightId, stageEstimatesTable.stageStartAt],
-        set: {
-          observedAt: sql`excluded.observed_at`,
-          evidence: sql`excluded.evidence`,
-          recentChangeCount: sql`excluded.recent_change_count`,
-        },
-      });
+  for (const run of collapseRuns(estimates)) {
+    await getUpsertRunQuery(transaction).run({ ...run, nightId });
   }
 }
 

@@ -18,23 +18,23 @@ describe('decideStage', () => {
   });
 
   it('keeps the stage while the lead alternates', () => {
-    const epochs = [DEEP_LEADS, CORE_LEADS, DEEP_LEADS, CORE_LEADS, DEEP_LEADS];
+    const epochs = Array(10).fill([CORE_LEADS, DEEP_LEADS]).flat();
 
     expect(decideEpochs(IN_CORE, epochs).stage).toBe('core');
   });
 
   it('changes the stage after a sustained lead', () => {
-    expect(decideEpochs(IN_CORE, [DEEP_LEADS, DEEP_LEADS, DEEP_LEADS]).stage).toBe('deep');
+    expect(decideEpochs(IN_CORE, Array(4).fill(DEEP_LEADS)).stage).toBe('deep');
   });
 
-  it('needs a longer lead after recent changes', () => {
-    const unsettled = { ...IN_CORE, recentChangeCount: 2 };
+  it('needs a longer lead after many recent changes', () => {
+    const unsettled = { ...IN_CORE, recentChangeCount: 9 };
 
-    expect(decideEpochs(unsettled, [DEEP_LEADS, DEEP_LEADS, DEEP_LEADS]).stage).toBe('core');
+    expect(decideEpochs(unsettled, Array(4).fill(DEEP_LEADS)).stage).toBe('core');
   });
 
   it('returns to core after a short lead, whatever changed before', () => {
-    const inDeep = { stage: 'deep', evidence: NO_EVIDENCE, recentChangeCount: 5 };
+    const inDeep = { stage: 'deep', evidence: NO_EVIDENCE, recentChangeCount: 9 };
 
     expect(decideEpochs(inDeep, [CORE_LEADS, CORE_LEADS]).stage).toBe('core');
   });

@@ -4,9 +4,10 @@ import { SLEEP_STAGES, type SleepStage } from '../sleep/stages';
 
 /** Nearly every other stage ends in core sleep, so returning to it needs little evidence. */
 const CORE_THRESHOLD = 0.5;
-/** For the other stages. Each recent change adds as much again, which damps oscillation. */
-const BASE_THRESHOLD = 0.8;
-const CHANGE_HALF_LIFE_MIN = 20;
+const BASE_THRESHOLD = 1;
+/** Each recent change beyond this count raises the threshold, which bounds a restless night. */
+const USUAL_RECENT_CHANGE_COUNT = 6;
+const CHANGE_HALF_LIFE_MIN = 120;
 
 export interface StageDecision {
   stage: SleepStage;
@@ -43,7 +44,8 @@ export function decideStage(
 }
 
 function getThreshold(stage: SleepStage, recentChangeCount: number): number {
-  return stage === 'core' ? CORE_THRESHOLD : BASE_THRESHOLD * (1 + recentChangeCount);
+  if (stage === 'core') return CORE_THRESHOLD;
+  return BASE_THRESHOLD + Math.max(0, recentChangeCount - USUAL_RECENT_CHANGE_COUNT);
 }
 
 function enterStage(stage: SleepStage, recentChangeCount: number): StageDecision {
