@@ -39,13 +39,22 @@ export class FakeBilling {
   }
 
   /** An `expiresAt` of `null` never expires. */
-  setEntitlement(entitlement: Entitlement, expiresAt: Timestamp | null = null): void {
-    const planId = this.subscription.planId ?? 'annual';
+  setEntitlement(
+    entitlement: Entitlement,
+    expiresAt: Timestamp | null = null,
+    planId: PlanId = this.subscription.planId ?? 'annual',
+  ): void {
     this.isEligibleForTrial = entitlement === 'none';
     this.subscription =
       entitlement === 'none'
         ? NO_SUBSCRIPTION
         : { entitlement, expiresAt, planId, willRenew: entitlement !== 'expired' };
+    this.emitStoreUpdate();
+  }
+
+  /** Turns auto-renewal off. The entitlement holds until it expires. */
+  cancelSubscription(): void {
+    this.subscription = { ...this.subscription, willRenew: false };
     this.emitStoreUpdate();
   }
 

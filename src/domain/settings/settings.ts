@@ -14,6 +14,7 @@ export interface Settings {
   /** The server's last answer. Read the current one from the subscription manager. */
   entitlement: Entitlement;
   entitlementExpiresAt: Timestamp | null;
+  entitlementWillRenew: boolean | null;
   isOnboarded: boolean;
   /** Sleep that ends after this time is recorded without Start night. */
   firstLaunchAt: Timestamp;
@@ -33,6 +34,7 @@ export function createDefaultSettings(now: Timestamp, tempUnit: TemperatureUnit)
     tempUnit,
     entitlement: 'none',
     entitlementExpiresAt: null,
+    entitlementWillRenew: null,
     isOnboarded: false,
     firstLaunchAt: now,
     homeId: null,

@@ -4,7 +4,7 @@ import type { PlanId } from './plan';
 export interface Subscription extends EntitlementGrant {
   /** For display only. `null` until the first verification after a launch. */
   planId: PlanId | null;
-  /** For display only. `null` when the App Store has not reported it. */
+  /** Unlocks nothing in the app. `null` when the App Store has not reported it. */
   willRenew: boolean | null;
 }
 

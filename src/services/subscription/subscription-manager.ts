@@ -1,3 +1,4 @@
+import { dequal } from 'dequal';
 import { createStore } from 'zustand/vanilla';
 
 import { getCurrentEntitlement, isSubscribed } from '../../domain/subscription/entitlement';
@@ -63,8 +64,12 @@ export class SubscriptionManager {
 
   start(): Promise<void> {
     const { billing, settings, tasks } = this.dependencies;
-    const { entitlement, entitlementExpiresAt } = settings.getSettings();
-    this.store.setState({ entitlement, expiresAt: entitlementExpiresAt });
+    const { entitlement, entitlementExpiresAt, entitlementWillRenew } = settings.getSettings();
+    this.store.setState({
+      entitlement,
+      expiresAt: entitlementExpiresAt,
+      willRenew: entitlementWillRenew,
+    });
 
     tasks.runOnForeground('entitlement_refresh_failed', () => this.refreshEntitlement());
     tasks.addSubscription(
@@ -148,17 +153,20 @@ export class SubscriptionManager {
 
   private async saveSubscription(subscription: Subscription): Promise<void> {
     const { clock, settings, tasks } = this.dependencies;
-    const { expiresAt } = subscription;
+    const { expiresAt, willRenew } = subscription;
     const entitlement = getCurrentEntitlement(subscription.entitlement, expiresAt, clock.now());
     this.store.setState({ ...subscription, entitlement });
     this.expiryTimer.setDeadline(isSubscribed(entitlement) ? expiresAt : null);
 
     const cached = settings.getSettings();
-    if (cached.entitlement === entitlement && cached.entitlementExpiresAt === expiresAt) return;
+    const changes = {
+      entitlement,
+      entitlementExpiresAt: expiresAt,
+      entitlementWillRenew: willRenew,
+    };
+    if (dequal(cached, { ...cached, ...changes })) return;
     // A full disk must not fail a purchase: the next verification writes the cache again.
-    await tasks.runGuarded('entitlement_save_failed', () =>
-      settings.updateSettings({ entitlement, entitlementExpiresAt: expiresAt }),
-    );
+    await tasks.runGuarded('entitlement_save_failed', () => settings.updateSettings(changes));
   }
 
   private scheduleRetry(error: PlatformError): void {
