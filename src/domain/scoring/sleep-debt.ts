@@ -7,6 +7,9 @@ export const DEBT_NIGHT_COUNT = 14;
 /** Texts call a night short from this deficit on. */
 export const SHORT_NIGHT_DEFICIT_MIN = 60;
 
+/** Keeps the bar of a deficit of a few minutes small when it is the largest. */
+const MIN_FULL_BAR_DEFICIT_MIN = 90;
+
 export interface SleepDebt {
   debtMin: number;
   /** One for each counted night, oldest first. */
@@ -24,4 +27,14 @@ export function calculateSleepDebt(completeNights: readonly Night[], goalMin: nu
 /** A long night does not repay a short one. */
 export function getDeficitMin({ asleepMin }: Night, goalMin: number): number {
   return Math.max(0, goalMin - asleepMin);
+}
+
+/** The 14 bars of the debt chart as fractions of its height, oldest first. A missing night is 0. */
+export function calculateDeficitFractions(deficits: SleepDebt['deficits']): number[] {
+  const deficitsMin = deficits.map(({ deficitMin }) => deficitMin);
+  const fullBarMin = Math.max(MIN_FULL_BAR_DEFICIT_MIN, ...deficitsMin);
+  return Array.from(
+    { length: DEBT_NIGHT_COUNT },
+    (_, index) => (deficitsMin.at(index - DEBT_NIGHT_COUNT) ?? 0) / fullBarMin,
+  );
 }

@@ -1,6 +1,6 @@
-import { calculateSum } from '../domain/math/statistics';
-import { SCORE_PART_NAMES, SCORE_WEIGHTS, type ScorePartName } from '../domain/scoring/sleep-score';
-import type { ScoreParts } from '../domain/sleep/night';
+import { calculateSum } from '../math/statistics';
+import { SCORE_PART_NAMES, SCORE_WEIGHTS, type ScorePartName } from './sleep-score';
+import type { ScoreParts } from '../sleep/night';
 
 /** Lengths are along the ring, clockwise from the top. */
 export interface ScoreArc {

@@ -1,4 +1,4 @@
-import { layOutScoreArcs } from './score-ring-layout';
+import { layOutScoreArcs } from './score-arcs';
 
 const PARTS = { duration: 100, balance: 50, efficiency: 100, biometrics: 100 };
 
