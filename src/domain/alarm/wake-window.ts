@@ -57,3 +57,18 @@ export function findWindowByTarget(
   const wakeWindow = findNextWindow(alarm, timeZone, targetAt - 1);
   return wakeWindow?.targetAt === targetAt ? wakeWindow : null;
 }
+
+/** Returns `count` windows from `nextWindow`, which already leaves out a skipped morning. */
+export function listUpcomingWindows(
+  { alarm, nextWindow }: { alarm: Alarm; nextWindow: WakeWindow | null },
+  timeZone: TimeZone,
+  count: number,
+): WakeWindow[] {
+  const wakeWindows: WakeWindow[] = [];
+  let wakeWindow = nextWindow;
+  while (wakeWindow && wakeWindows.length < count) {
+    wakeWindows.push(wakeWindow);
+    wakeWindow = findNextWindow(alarm, timeZone, wakeWindow.targetAt);
+  }
+  return wakeWindows;
+}

@@ -1,0 +1,43 @@
+import { getUsualWakeMinute } from '../sleep/usual-times';
+import type { Night } from '../sleep/night';
+import { HOUR_MS } from '../time/duration';
+import {
+  addDays,
+  getLocalDate,
+  type LocalDate,
+  resolveLocalTime,
+  type TimeZone,
+} from '../time/local-time';
+import type { Interval, Timestamp } from '../time/timestamp';
+
+const MORNING_COUNT = 30;
+const MAX_EARLY_WAKE_MS = 3 * HOUR_MS;
+const MAX_LATE_WAKE_MS = 7 * HOUR_MS;
+
+/** Sleep that ends in the interval is the night of `wakeDate`, not a nap or a bathroom trip. */
+export interface Morning extends Interval {
+  wakeDate: LocalDate;
+}
+
+export interface MorningInput {
+  completeNights: readonly Night[];
+  /** The app has seen, or does not record, the sleep that ends up to this time. */
+  knownSleepEndAt: Timestamp;
+  now: Timestamp;
+  timeZone: TimeZone;
+}
+
+/** Lists the mornings whose night the app has not recorded yet. */
+export function listPendingMornings(input: MorningInput): Morning[] {
+  const { completeNights, knownSleepEndAt, now, timeZone } = input;
+  const today = getLocalDate(now, timeZone.getUtcOffsetMin(now));
+  const wakeMinute = getUsualWakeMinute(completeNights);
+  return Array.from({ length: MORNING_COUNT }, (_, index) => addDays(today, index))
+    .filter((wakeDate) => !completeNights.some((night) => night.wakeDate === wakeDate))
+    .map((wakeDate) => {
+      const usualWakeAt = resolveLocalTime(wakeDate, wakeMinute, timeZone);
+      const startAt = Math.max(usualWakeAt - MAX_EARLY_WAKE_MS, knownSleepEndAt + 1);
+      return { wakeDate, startAt, endAt: usualWakeAt + MAX_LATE_WAKE_MS };
+    })
+    .filter(({ startAt, endAt }) => startAt < endAt);
+}
