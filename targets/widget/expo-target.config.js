@@ -5,6 +5,7 @@ module.exports = (config) => ({
   bundleIdentifier: '.widget',
   deploymentTarget: '26.1',
   colors: { $accent: '#FFB85C', $widgetBackground: '#070A14' },
+  images: { widgetDusk: { '3x': '../../assets/images/widget-dusk.png' } },
   frameworks: ['ActivityKit', 'AlarmKit', 'AppIntents'],
   entitlements: {
     'com.apple.security.application-groups': [`group.${config.ios.bundleIdentifier}`],
