@@ -1,8 +1,1 @@
-import type { ReactNode } from 'react';
-
-import { Screen } from '../ui/Screen';
-import { Toolbar } from '../ui/Toolbar';
-
-export default function Route(): ReactNode {
-  return <Screen toolbar={<Toolbar title="Settings" />} />;
-}
+export { SettingsScreen as default } from '../features/settings/SettingsScreen';

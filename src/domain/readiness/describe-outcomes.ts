@@ -54,7 +54,7 @@ function describeAlarmWithoutApp(alarm: AlarmReadiness, formatter: Formatter): s
   if (alarm.isWatchConfirmed) {
     return `Your watch taps you awake ${describeTiming(alarm, true, formatter)}.`;
   }
-  const time = formatter.formatTime(alarm.wakeWindow.targetAt + getBackupDelayMs(alarm));
+  const time = formatter.formatShortTime(alarm.wakeWindow.targetAt + getBackupDelayMs(alarm));
   if (alarm.delivery === 'failed') return 'The alarm may not ring.';
   if (alarm.delivery === 'notification') return `Your iPhone rings at ${time}, unless it’s muted.`;
   return `Your iPhone rings at ${time}.`;
@@ -65,6 +65,6 @@ function describeTiming(
   hasSleepSignals: boolean,
   formatter: Formatter,
 ): string {
-  const time = formatter.formatTime(targetAt);
+  const time = formatter.formatShortTime(targetAt);
   return hasSleepSignals && startAt < targetAt ? `in light sleep, by ${time}` : `at ${time}`;
 }

@@ -23,7 +23,7 @@ const CIRCLE_SIZE = 52;
 export function BedsideControls(): ReactNode {
   const { isBedsideClockHidden } = useSettings();
   const updateSettings = useUpdateSettings();
-  const { lamps, selectedLamp } = useNightLightLamps();
+  const { lamps, selectedLamp, selectLamp } = useNightLightLamps();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   return (
@@ -54,7 +54,7 @@ export function BedsideControls(): ReactNode {
         <NightLightPicker
           lamps={lamps}
           selectedLamp={selectedLamp}
-          onSelect={(nightLightDeviceId) => updateSettings({ nightLightDeviceId })}
+          onSelect={selectLamp}
           onClose={() => setIsPickerOpen(false)}
         />
       )}

@@ -10,7 +10,6 @@ import { MINUTE_MS } from '../../domain/time/duration';
 import { useNightLightLamps } from '../../state/use-night-light-lamps';
 import { useServices } from '../../state/use-services';
 import { useSettings } from '../../state/use-settings';
-import { useUpdateSettings } from '../../state/use-update-settings';
 import { playHaptic } from '../../ui/haptics';
 import { NightLightPicker } from '../../ui/NightLightPicker';
 import { bedsideColors, sizes } from '../../ui/theme';
@@ -21,9 +20,8 @@ export function NightLightButton(): ReactNode {
   const isOn = useStore(nightLight.store, ({ status }) => status === 'on');
   const hasFailed = useStore(nightLight.store, (state) => state.hasFailed);
   const isAccessDenied = useStore(deviceRegistry.store, ({ access }) => access === 'denied');
-  const { lamps, selectedLamp } = useNightLightLamps();
+  const { lamps, selectedLamp, selectLamp } = useNightLightLamps();
   const { nightLightDeviceId } = useSettings();
-  const updateSettings = useUpdateSettings();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   if (isAccessDenied || lamps.length === 0) return null;
 
@@ -35,7 +33,7 @@ export function NightLightButton(): ReactNode {
     else nightLight.toggleLight();
   };
   const turnOnLamp = async (deviceId: string): Promise<void> => {
-    if (await updateSettings({ nightLightDeviceId: deviceId })) nightLight.toggleLight();
+    if (await selectLamp(deviceId)) nightLight.toggleLight();
   };
 
   return (

@@ -7,7 +7,14 @@ import { useAutomaticNavigation } from './use-automatic-navigation';
 import { useNativeControls } from '../../state/use-native-controls';
 import { motion } from '../../ui/theme';
 
-const PUSHED_ROUTES = ['recipe/[id]', 'night/[id]', 'reports', 'report/[id]', 'settings'];
+const PUSHED_ROUTES = [
+  'recipe/[id]',
+  'night/[id]',
+  'last-night',
+  'reports',
+  'report/[id]',
+  'settings',
+];
 const SHEET_ROUTES = ['sound', 'alarm', 'readiness', 'privacy'];
 
 export function RootStack(): ReactNode {
@@ -41,7 +48,10 @@ export function RootStack(): ReactNode {
         ))}
         <Stack.Screen name="paywall" options={{ presentation: 'fullScreenModal' }} />
         <Stack.Protected guard={isNightActive}>
-          <Stack.Screen name="bedside" options={{ animation: 'fade', gestureEnabled: false }} />
+          <Stack.Screen
+            name="bedside"
+            options={{ animation: 'fade', gestureEnabled: false, autoHideHomeIndicator: true }}
+          />
         </Stack.Protected>
         <Stack.Protected guard={isAlarmActive}>
           <Stack.Screen

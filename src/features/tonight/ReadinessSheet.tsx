@@ -51,7 +51,7 @@ export function ReadinessSheet(): ReactNode {
         title="Needs attention"
         checks={checks.filter(({ status }) => status === 'problem')}
       />
-      {canUseHub && <HubScheduleCard {...hubSchedule} />}
+      {canUseHub && <HubScheduleCard {...hubSchedule} style={styles.hub} />}
       <CheckList title="Your setup" checks={checks.filter(({ status }) => status !== 'problem')} />
     </Sheet>
   );
@@ -59,4 +59,5 @@ export function ReadinessSheet(): ReactNode {
 
 const styles = StyleSheet.create({
   outcomes: { marginTop: spacing.md, paddingVertical: spacing.xxs },
+  hub: { marginTop: spacing.sm },
 });

@@ -1,10 +1,12 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import Sunrise from 'lucide-react-native/icons/sunrise';
+import Wind from 'lucide-react-native/icons/wind';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { RecipeStep } from './recipe-steps';
 import { ROLE_ICONS } from '../../ui/device-roles';
+import type { IconComponent } from '../../ui/Icon';
 import { IconTile } from '../../ui/IconTile';
 import { Text } from '../../ui/Text';
 import { applyOpacity, colors, spacing } from '../../ui/theme';
@@ -59,15 +61,12 @@ interface StepContentProps extends Pick<RecipeTimelineProps, 'wakeTime'> {
   isInline: boolean;
 }
 
-function StepContent({
-  step: { triggerStage, role, text },
-  wakeTime,
-  isInline,
-}: StepContentProps): ReactNode {
+function StepContent({ step, wakeTime, isInline }: StepContentProps): ReactNode {
+  const { triggerStage, role, text } = step;
   const isWakeStep = triggerStage === 'wake_window';
   const isSkipped = isWakeStep && wakeTime === null;
   const labels = { ...TRIGGER_LABELS, asleep_onset: 'Asleep', wake_window: wakeTime ?? 'Wake' };
-  const { icon, color } = ROLE_ICONS[role];
+
   const textProps = {
     align: isInline ? 'left' : 'center',
     maxFontSizeMultiplier: MAX_FONT_SCALE,
@@ -75,8 +74,8 @@ function StepContent({
   return (
     <View style={[styles.step, isInline && styles.inlineStep]}>
       <IconTile
-        icon={isWakeStep ? Sunrise : icon}
-        color={isSkipped ? colors.tertiary : color}
+        icon={getStepIcon(step)}
+        color={isSkipped ? colors.tertiary : ROLE_ICONS[role].color}
         size={isInline ? undefined : ICON_SIZE}
         isRound
       />
@@ -94,6 +93,12 @@ function StepContent({
       </View>
     </View>
   );
+}
+
+function getStepIcon({ triggerStage, role }: RecipeStep): IconComponent {
+  if (triggerStage === 'wake_window') return Sunrise;
+  // Tells REM from deep sleep, which often drives the same fan.
+  return triggerStage === 'rem' && role === 'fan' ? Wind : ROLE_ICONS[role].icon;
 }
 
 function getConnectorColor({ role }: RecipeStep): string {

@@ -62,5 +62,5 @@ export function TonightScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   content: { paddingBottom: spacing.xxs },
-  notice: { marginTop: spacing.md },
+  notice: { marginTop: spacing.sm },
 });

@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 
 import { listActiveRecipes } from './recipe-steps';
-import { usePhoneBattery } from './use-phone-battery';
+import { usePhoneBattery } from '../../state/use-phone-battery';
 import { listMappedDevices } from '../../domain/devices/device-roles';
 import type { AlarmReadiness, ReadinessInput } from '../../domain/readiness/readiness';
 import type { Timestamp } from '../../domain/time/timestamp';

@@ -1,0 +1,48 @@
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { StepLayout, type StepProps } from './StepLayout';
+import { Artwork } from '../../ui/Artwork';
+import { Text } from '../../ui/Text';
+import { layout } from '../../ui/theme';
+import { useScreenInsets } from '../../ui/use-screen-insets';
+
+/** The bottom of the artwork is plain ground, on which the title begins. */
+const TITLE_OVERLAP = 52;
+
+export function WelcomeStep({ onContinue }: Pick<StepProps, 'onContinue'>): ReactNode {
+  const insets = useScreenInsets();
+  return (
+    <StepLayout
+      step="welcome"
+      artwork={
+        <View style={styles.sky}>
+          <Artwork
+            name="onboarding-welcome"
+            fit="cover"
+            style={[styles.artwork, { top: -insets.top }]}
+          />
+          <Text variant="sectionTitle" align="center">
+            Sleep Home
+          </Text>
+        </View>
+      }
+      title={'A bedroom that\nfollows your sleep'}
+      message={'Your lights, thermostat and fan adjust gently\u00a0as you move through the night.'}
+      button={{ label: 'Get started', onPress: onContinue }}
+      footnote="No account. Health data stays on your iPhone."
+      footnoteIcon={Lock}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  sky: { flexGrow: 1, minHeight: 280, paddingTop: 10 },
+  artwork: {
+    position: 'absolute',
+    left: -layout.screenMargin,
+    right: -layout.screenMargin,
+    bottom: -TITLE_OVERLAP,
+  },
+});

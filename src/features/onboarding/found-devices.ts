@@ -1,0 +1,21 @@
+import type { Device, DeviceRole } from '../../domain/devices/device';
+
+const CONTROLLED_ROLES: readonly DeviceRole[] = ['light', 'thermostat', 'fan'];
+
+export interface RoleCount {
+  role: DeviceRole;
+  count: number;
+}
+
+/** Omits the roles that no device suggests. */
+export function countSuggestedRoles(devices: readonly Device[]): RoleCount[] {
+  return CONTROLLED_ROLES.map((role) => ({
+    role,
+    count: devices.filter((device) => device.suggestedRole === role).length,
+  })).filter(({ count }) => count > 0);
+}
+
+/** Counts outlets and switches only in a home that has nothing else, so that the roles add up. */
+export function countFoundDevices(devices: readonly Device[]): number {
+  return devices.filter((device) => device.suggestedRole !== 'ignore').length || devices.length;
+}
