@@ -55,6 +55,16 @@ it('notices at the next foreground that access was granted', async () => {
   expect(getAccess()).toBe('receiving');
 });
 
+it('notices at the next foreground that access was revoked', async () => {
+  await app.deliverSamples([RECENT_SLEEP]);
+  await app.phone.lockPhone();
+  app.phone.health.setAccessDenied(true);
+
+  await app.phone.unlockPhone();
+
+  expect(getAccess()).toBe('no_data');
+});
+
 it('is receiving by the time the first delivery is emitted', async () => {
   let accessAtDelivery;
   app.services.healthSync.events.on('sleepSamples', () => (accessAtDelivery = getAccess()));

@@ -53,6 +53,8 @@ export class HealthAccessMonitor {
   async refreshAccess(): Promise<void> {
     const { clock, errorReporter, healthStore } = this.dependencies;
     const interval = { startAt: clock.now() - RECENT_DATA_WINDOW_MS, endAt: clock.now() };
+    // Earlier samples must not hide a revocation. Those that arrive during the query still count.
+    this.latestDataAt = this.savedWatchHeartRateAt;
     const result = await healthStore.querySamples(interval, ['sleep', 'heartRate'], 1);
     if (result.isErr() && !isAccessError(result.error)) {
       reportHealthError(errorReporter, result.error);
