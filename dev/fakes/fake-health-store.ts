@@ -11,6 +11,7 @@ import type {
   HealthSampleType,
   SleepSample,
 } from '../../src/domain/sleep/health-samples';
+import { DAY_MS } from '../../src/domain/time/duration';
 import type { Timestamp } from '../../src/domain/time/timestamp';
 import type { CancelTimer } from '../../src/platform/clock';
 import type { HealthChanges, HealthStore } from '../../src/platform/health-store';
@@ -71,6 +72,16 @@ export class FakeHealthStore {
   setAccessDenied(isAccessDenied: boolean): void {
     this.isAccessDenied = isAccessDenied;
     this.events.emit('change');
+  }
+
+  /** The Swift health observer's query: the end of the newest sleep of the last day. */
+  findLatestSleepEndAt(): Timestamp | null {
+    const now = this.clock.now();
+    const endTimes = this.logs.sleep
+      .listSamples({ startAt: now - DAY_MS, endAt: now })
+      .filter((sample) => sample.type === 'sleep' && !['inBed', 'awake'].includes(sample.stage))
+      .map(({ endAt }) => endAt);
+    return endTimes.length > 0 ? Math.max(...endTimes) : null;
   }
 
   connect(appProcess: AppProcess): HealthStore {

@@ -15,7 +15,8 @@ import type { Permission } from '../../src/platform/permission';
 import type { PlatformError } from '../../src/platform/platform-result';
 
 interface DeliveredNotification extends NotificationContent {
-  group: NotificationGroup;
+  /** Swift posts `nightReady` without the notifier. */
+  group: NotificationGroup | 'nightReady';
   at: Timestamp;
 }
 
@@ -86,8 +87,8 @@ export class FakeNotifier {
     return ok();
   }
 
-  private deliverNotification(
-    group: NotificationGroup,
+  deliverNotification(
+    group: DeliveredNotification['group'],
     { title, body, path }: NotificationContent,
   ): void {
     if (this.permission !== 'granted') return;

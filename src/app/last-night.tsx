@@ -1,0 +1,1 @@
+export { LastNightScreen as default } from '../features/last-night/LastNightScreen';
