@@ -12,6 +12,7 @@ import {
   type AutomationServices,
   createAutomationServices,
 } from './recipes/create-automation-services';
+import { BedtimeReminderScheduler } from './reminders/bedtime-reminder-scheduler';
 import { ReportGenerator } from './reports/report-generator';
 import type { ServiceContext } from './service-context';
 import { SoundPlayer } from './sounds/sound-player';
@@ -19,13 +20,16 @@ import { PersonalModelTrainer } from './staging/personal-model-trainer';
 import { StageEstimator } from './staging/stage-estimator';
 import { SubscriptionManager } from './subscription/subscription-manager';
 import { WatchLink } from './watch/watch-link';
+import { WidgetPublisher } from './widgets/widget-publisher';
 
 export interface Services extends NightServices, AutomationServices {
+  bedtimeReminders: BedtimeReminderScheduler;
   dataExporter: DataExporter;
   historyImporter: HistoryImporter;
   nightController: NightController;
   personalModel: PersonalModelTrainer;
   reportGenerator: ReportGenerator;
+  widgetPublisher: WidgetPublisher;
 }
 
 /** Constructs the services. They do nothing until `startServices`. */
@@ -53,12 +57,15 @@ export function createServices(context: ServiceContext): Services {
     subscription,
     watchLink,
   };
+  const nightController = new NightController(nightServices);
   return {
     ...nightServices,
+    bedtimeReminders: new BedtimeReminderScheduler({ ...nightServices, nightController }),
     dataExporter: new DataExporter(context),
     historyImporter,
-    nightController: new NightController(nightServices),
+    nightController,
     personalModel,
     reportGenerator: new ReportGenerator({ ...context, historyImporter, nightRecorder }),
+    widgetPublisher: new WidgetPublisher(nightServices),
   };
 }

@@ -9,6 +9,8 @@ export async function deleteUserData(services: Services): Promise<void> {
     () => services.nightAutomation.removeExternalData(),
     () => services.alarmController.removeExternalData(),
     () => services.soundPlayer.removeExternalData(),
+    () => services.widgetPublisher.removeExternalData(),
+    () => services.bedtimeReminders.removeExternalData(),
   ];
   for (const removeData of externalRemovals) {
     await tasks.runGuarded('data_removal_failed', removeData);

@@ -15,6 +15,8 @@ export async function startServices(services: Services): Promise<void> {
   publishNightState(services);
 
   await processMissedEvents(services);
+  services.widgetPublisher.start();
+  services.bedtimeReminders.start();
 }
 
 async function loadStoredState(services: Services): Promise<void> {
