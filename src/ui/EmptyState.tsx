@@ -36,7 +36,9 @@ export function EmptyState({
       <Text variant={isLarge ? 'body' : 'secondary'} align="center" style={styles.message}>
         {message}
       </Text>
-      {children && <View style={styles.actions}>{children}</View>}
+      {children && (
+        <View style={[styles.actions, { minWidth: isLarge ? 288 : 224 }]}>{children}</View>
+      )}
     </View>
   );
 }
@@ -51,5 +53,5 @@ const styles = StyleSheet.create({
   },
   artwork: { width: '100%', marginBottom: spacing.xs },
   message: { maxWidth: 320 },
-  actions: { minWidth: 224, maxWidth: '100%', gap: spacing.xs, marginTop: spacing.md },
+  actions: { maxWidth: '100%', gap: spacing.xs, marginTop: spacing.md },
 });

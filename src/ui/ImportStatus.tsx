@@ -30,7 +30,9 @@ export function ImportStatus({ status, progress, nightCount }: ImportStatusProps
             <Text variant="label">
               {status === 'paused' ? 'Paused until you unlock' : 'Importing from Health'}
             </Text>
-            <Text variant="note">{formatCount(nightCount, 'night')} so far</Text>
+            {nightCount > 0 && (
+              <Text variant="note">{formatCount(nightCount, 'night')} so far</Text>
+            )}
           </View>
           <ProgressBar label="Importing past nights" progress={progress} />
         </View>

@@ -1,16 +1,17 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { ImportButton } from './ImportButton';
 import { ImportCard } from './ImportCard';
 import { SleepDebtCard } from './SleepDebtCard';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
+import { layout } from '../../ui/theme';
 
 export function EmptyHistory(): ReactNode {
   return (
     <>
-      <ImportCard />
       <EmptyState
         isLarge
         artwork="empty-history"
@@ -20,7 +21,10 @@ export function EmptyHistory(): ReactNode {
         <Button label="Go to Tonight" onPress={() => router.navigate('/')} />
         <ImportButton />
       </EmptyState>
+      <ImportCard style={styles.importCard} />
       <SleepDebtCard />
     </>
   );
 }
+
+const styles = StyleSheet.create({ importCard: { marginBottom: layout.gridGap } });

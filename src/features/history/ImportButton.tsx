@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { useImportHistory } from './use-import-history';
+import { useImportHistory } from '../../state/use-import-history';
 import { useServices } from '../../state/use-services';
 import { Button } from '../../ui/Button';
 

@@ -27,7 +27,7 @@ export function NightList({ nights, onEndReached }: NightListProps): ReactNode {
       header={
         <>
           <TabHeader title="History" />
-          <ImportCard />
+          <ImportCard style={styles.importCard} />
           <ScoreTrendSection />
           <SleepDebtCard footer={<WeeklyReportRow />} />
           <SectionHeader title="Nights" style={styles.heading} />
@@ -58,6 +58,7 @@ function NightDivider({ night, newerNight }: { night: Night; newerNight?: Night 
 }
 
 const styles = StyleSheet.create({
+  importCard: { marginTop: spacing.sm },
   heading: { marginTop: spacing.xs, marginBottom: -spacing.xs },
   footer: { paddingTop: spacing.md },
 });

@@ -27,15 +27,13 @@ export const NightRow = memo(function NightRow({ night }: { night: Night }): Rea
           </Text>
           <Text variant="note">{subtitle}</Text>
         </View>
-        <View style={styles.details}>
-          {night.asleepMin > 0 && <StageBar night={night} />}
-          {status !== null && (
-            <Text variant="note" style={styles.status}>
-              {status}
-            </Text>
-          )}
-        </View>
+        {(night.state === 'complete' || night.state === 'nap') && <StageBar night={night} />}
       </View>
+      {status !== null && (
+        <Text variant="note" align="right" style={styles.status}>
+          {status}
+        </Text>
+      )}
       {night.score !== null && (
         <Text variant="summaryTitle" font="serifLight" align="right" style={styles.score}>
           {night.score}
@@ -57,13 +55,6 @@ const styles = StyleSheet.create({
   // With large text, the bar moves below the labels.
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
   labels: { minWidth: 104 },
-  details: {
-    flexGrow: 1,
-    flexBasis: 140,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-  },
-  status: { flexShrink: 1 },
+  status: { minWidth: 40, maxWidth: '45%' },
   score: { minWidth: 40 },
 });

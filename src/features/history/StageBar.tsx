@@ -32,7 +32,7 @@ export function StageBar({ night }: { night: Night }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1 },
+  column: { flexGrow: 1, flexBasis: 150 },
   bar: { flexDirection: 'row', gap: 2 },
   segment: { flexBasis: 0, minWidth: 3, height: 6, borderRadius: 2.5 },
 });

@@ -13,7 +13,8 @@ import { spacing } from '../../ui/theme';
 export function BodySection(props: SectionProps): ReactNode {
   const { summary, axis } = props;
   const { night, heartRate, hrv, baselines } = summary;
-  if (night.asleepMin === 0) return null;
+  const hasBiometrics = heartRate.length > 0 || hrv.length > 0 || night.wristTemp !== null;
+  if (!hasBiometrics && night.state !== 'complete') return null;
 
   return (
     <View>
@@ -39,7 +40,7 @@ export function BodySection(props: SectionProps): ReactNode {
         )}
         <WristTemperatureChart {...props} />
       </View>
-      {heartRate.length === 0 && hrv.length === 0 && night.wristTemp === null && (
+      {!hasBiometrics && (
         <ListRow
           title="No heart rate or temperature"
           subtitle="They appear when you sleep with your watch on and Sleep Home may read them in Health."

@@ -28,10 +28,10 @@ export function DeviceLog({ summary, formatter }: Omit<SectionProps, 'axis'>): R
       />
       {logEntries.length === 0 && (
         <ListRow
-          title="Your room stayed as it was"
+          title="No recipes ran"
           subtitle={
             night.isStarted
-              ? 'No recipe changed a light, thermostat or fan.'
+              ? 'What they do to your lights, thermostat and fan appears here.'
               : 'Recipes run after you tap Start night.'
           }
           leading={<IconTile icon={Lamp} />}

@@ -19,6 +19,7 @@ export function NightMenu({ night }: { night: Night }): ReactNode {
   const formatter = useFormatter();
   const runAction = useRunAction();
   const noun = night.state === 'nap' ? 'nap' : 'night';
+  if (night.state === 'active') return null;
 
   const confirmDeletion = async (): Promise<void> => {
     const choice = await showDialog({

@@ -31,7 +31,7 @@ export function NightNotes({ summary, formatter }: Omit<SectionProps, 'axis'>): 
       {agreement && (
         <ListRow
           title={`Live estimate matched ${formatPercent(agreement.agreementPercent)}`}
-          subtitle={`The stages estimated as you slept, against Apple’s from the morning, over ${formatShortDuration(agreement.comparedMin)}.`}
+          subtitle={`Compared with the stages that Apple recorded for the same ${formatShortDuration(agreement.comparedMin)}.`}
           leading={<IconTile icon={Activity} />}
         />
       )}

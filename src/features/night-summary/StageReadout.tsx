@@ -10,7 +10,6 @@ import { spacing, stageTextColors } from '../../ui/theme';
 const SINGLE_LINE_PROPS = {
   numberOfLines: 1,
   adjustsFontSizeToFit: true,
-  maxFontSizeMultiplier: 1.2,
 };
 
 interface StageReadoutProps {
@@ -23,11 +22,11 @@ interface StageReadoutProps {
 export function StageReadout({ stage, time, detail }: StageReadoutProps): ReactNode {
   return (
     <View style={styles.readout}>
-      <Text variant="sectionTitle" {...SINGLE_LINE_PROPS}>
+      <Text variant="sectionTitle" maxFontSizeMultiplier={1} {...SINGLE_LINE_PROPS}>
         {stage && <Span color={stageTextColors[stage]}>{LONG_STAGE_LABELS[stage]}</Span>}
         {stage ? `, ${time}` : time}
       </Text>
-      <Text variant="note" {...SINGLE_LINE_PROPS}>
+      <Text variant="note" maxFontSizeMultiplier={1.2} {...SINGLE_LINE_PROPS}>
         {detail || 'Nothing was recorded'}
       </Text>
     </View>

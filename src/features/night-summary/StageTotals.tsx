@@ -71,7 +71,7 @@ function describeAwakenings(count: number): string {
 const styles = StyleSheet.create({
   card: { gap: 14, marginTop: -spacing.xs },
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: spacing.xs },
-  total: { gap: 2 },
+  total: { flexGrow: 1, gap: 2 },
   legend: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   efficiency: { alignItems: 'center', rowGap: 0 },
 });

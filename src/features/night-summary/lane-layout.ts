@@ -75,14 +75,12 @@ function listLabels(
   const formatValue = (value: number): string => formatLaneValue(lane, value, formatter);
   const [firstChange, ...laterChanges] = listChanges(lane);
   if (!firstChange) {
-    return lane.points
-      .slice(-1)
-      .map(({ value }) => ({
-        text: capitalizeText(formatValue(value)),
-        x: axis.width,
-        align: 'right',
-        value,
-      }));
+    return lane.points.slice(-1).map(({ value }) => ({
+      text: capitalizeText(formatValue(value)),
+      x: axis.width,
+      align: 'right',
+      value,
+    }));
   }
 
   const changes = [firstChange, ...laterChanges.slice(-1), ...laterChanges.slice(0, -1)];

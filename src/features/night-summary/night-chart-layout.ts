@@ -14,7 +14,7 @@ export interface NightChartLayout {
   axis: TimeAxis;
   segments: readonly StageSegment[];
   hasStages: boolean;
-  /** From the top: four stages, two for sleep without stages, or none without samples. */
+  /** From the top: all four stages or, without stages, only the rows that have samples. */
   rows: readonly RecordedStage[];
   lanes: LaneLayout[];
   plotHeight: number;
@@ -27,8 +27,9 @@ export function layOutNightChart(
   formatter: Formatter,
 ): NightChartLayout {
   const hasStages = segments.some(({ stage }) => !UNSTAGED_ROWS.includes(stage));
-  const recordedRows = hasStages ? SLEEP_STAGES : UNSTAGED_ROWS;
-  const rows = segments.length > 0 ? recordedRows : [];
+  const rows = hasStages
+    ? SLEEP_STAGES
+    : UNSTAGED_ROWS.filter((row) => segments.some(({ stage }) => stage === row));
   const getLaneTop = (index: number): number => rows.length * STAGE_ROW_HEIGHT + index * LANE_PITCH;
   return {
     axis,

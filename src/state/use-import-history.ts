@@ -1,6 +1,6 @@
-import { formatCount } from '../../domain/format/text-format';
-import { useServices } from '../../state/use-services';
-import { showErrorToast, showInfoToast, showSuccessToast } from '../../ui/toasts';
+import { formatCount } from '../domain/format/text-format';
+import { useServices } from './use-services';
+import { showErrorToast, showInfoToast, showSuccessToast } from '../ui/toasts';
 
 /** The outcome is also a toast, because the import's card may be scrolled out of view. */
 export function useImportHistory(): () => Promise<void> {
