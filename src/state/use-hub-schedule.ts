@@ -1,28 +1,28 @@
 import { useStore } from 'zustand';
 
 import { useNativeControls } from './use-native-controls';
-import { useRunAction } from './use-run-action';
 import { useServices } from './use-services';
 import { useSettings } from './use-settings';
+import { useUpdateSettings } from './use-update-settings';
+import { APP_SCENE_LIMIT } from '../domain/hub/plan-hub-schedule';
 import type { Dialog } from '../platform/native-controls';
 import type { HubSchedulerState } from '../services/hub/hub-scheduler';
 import type { HubScheduleCardProps } from '../ui/HubScheduleCard';
 
 const CONSENT_DIALOG: Dialog<boolean> = {
   title: 'Let Sleep Home add scenes to your home?',
-  message:
-    'When you start a night, it adds up to 20 scenes and timers for your recipes, and removes them afterwards. People who share your home can see them in the Home app. Your own scenes are never changed.',
+  message: `When you start a night, it adds up to ${APP_SCENE_LIMIT} scenes and timers for your recipes, and removes them afterwards. People who share your home can see them in the Home app. Your own scenes are never changed.`,
   actions: [{ value: true, label: 'Allow' }],
   cancelLabel: 'Not now',
 };
 
 /** Enabling asks for consent first, because the schedule changes the user's home. */
 export function useHubSchedule(): HubScheduleCardProps {
-  const { hubScheduler, settings } = useServices();
+  const { hubScheduler } = useServices();
   const hubState = useStore(hubScheduler.store);
   const { isHubScheduleEnabled } = useSettings();
   const { showDialog } = useNativeControls();
-  const runAction = useRunAction();
+  const updateSettings = useUpdateSettings();
 
   return {
     isEnabled: isHubScheduleEnabled,
@@ -30,9 +30,7 @@ export function useHubSchedule(): HubScheduleCardProps {
     problem: describeProblem(hubState),
     onChange: async (isEnabled) => {
       if (isEnabled && !(await showDialog(CONSENT_DIALOG))) return;
-      await runAction('settings_save_failed', () =>
-        settings.updateSettings({ isHubScheduleEnabled: isEnabled }),
-      );
+      await updateSettings({ isHubScheduleEnabled: isEnabled });
     },
   };
 }

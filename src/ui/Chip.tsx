@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Dot } from './Dot';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
-import { colors, radii, sizes, spacing } from './theme';
+import { colors, getMaxFontScale, radii, sizes, spacing } from './theme';
 import { Touchable, type TouchableProps } from './Touchable';
 
 const VARIANTS = {
@@ -28,6 +28,7 @@ export interface ChipProps extends Omit<TouchableProps, 'children'> {
   dotColor?: string;
   icon?: IconComponent;
   trailingIcon?: IconComponent;
+  maxFontSizeMultiplier?: number;
 }
 
 export function Chip({
@@ -37,6 +38,7 @@ export function Chip({
   dotColor,
   icon,
   trailingIcon,
+  maxFontSizeMultiplier,
   style,
   ...props
 }: ChipProps): ReactNode {
@@ -51,6 +53,7 @@ export function Chip({
         font={variant === 'prominent' ? 'semibold' : 'medium'}
         color={color}
         align="center"
+        maxFontSizeMultiplier={maxFontSizeMultiplier ?? getMaxFontScale('label')}
         style={styles.label}
       >
         {label}

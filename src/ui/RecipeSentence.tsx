@@ -14,8 +14,8 @@ const SUBJECT_COLORS: Record<NonNullable<SentencePart['subject']>, string> = {
   ignore: colors.primary,
 };
 
-/** A value stays on the line of its noun, as in "lamp to 5%". */
-const LAST_TWO_SPACES_PATTERN = / (?=\S+( \S+)?$)/g;
+/** Keeps a value such as "5%" from wrapping to a line of its own. */
+const LAST_SPACE_PATTERN = / (?=\S+$)/;
 const NO_BREAK_SPACE = '\u00A0';
 
 export function RecipeSentence({ parts }: { parts: readonly SentencePart[] }): ReactNode {
@@ -26,7 +26,7 @@ export function RecipeSentence({ parts }: { parts: readonly SentencePart[] }): R
           text
         ) : (
           <Span key={index} color={SUBJECT_COLORS[subject]}>
-            {text.replace(LAST_TWO_SPACES_PATTERN, NO_BREAK_SPACE)}
+            {text.replace(LAST_SPACE_PATTERN, NO_BREAK_SPACE)}
           </Span>
         ),
       )}

@@ -8,7 +8,7 @@ import { listMappedDevices } from '../devices/device-roles';
 import { findRestorePoint, type RestorePoint } from '../devices/restore-point';
 import type { Timestamp } from '../time/timestamp';
 
-const APP_SCENE_LIMIT = 20;
+export const APP_SCENE_LIMIT = 20;
 
 export interface HubScheduleInput extends RecipeSceneInput {
   nightStartAt: Timestamp;

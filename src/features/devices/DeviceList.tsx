@@ -19,9 +19,11 @@ import { spacing } from '../../ui/theme';
 interface DeviceListProps {
   devices: readonly Device[];
   header: ReactNode;
+  /** The last home load failed, so the ready count is unknown. */
+  isStale: boolean;
 }
 
-export function DeviceList({ devices, header }: DeviceListProps): ReactNode {
+export function DeviceList({ devices, header, isStale }: DeviceListProps): ReactNode {
   const { deviceRegistry } = useServices();
   const runAction = useRunAction();
   const [editedDevice, setEditedDevice] = useState<Device | null>(null);
@@ -41,7 +43,7 @@ export function DeviceList({ devices, header }: DeviceListProps): ReactNode {
         header={
           <>
             {header}
-            <ReadySummary rooms={rooms} />
+            {!isStale && <ReadySummary rooms={rooms} />}
           </>
         }
         data={rooms.flatMap((room) => room.devices.map((device) => ({ room, device })))}

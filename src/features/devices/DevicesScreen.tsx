@@ -6,6 +6,7 @@ import { DeviceList } from './DeviceList';
 import { HomePicker } from './HomePicker';
 import { useRunAction } from '../../state/use-run-action';
 import { useServices } from '../../state/use-services';
+import { AccessNotice } from '../../ui/AccessNotice';
 import { Artwork } from '../../ui/Artwork';
 import { EmptyState } from '../../ui/EmptyState';
 import { ErrorState } from '../../ui/ErrorState';
@@ -32,16 +33,10 @@ export function DevicesScreen(): ReactNode {
         <TabHeader title="Devices" />
         <View style={styles.denied}>
           <Artwork name="empty-devices" fit="contain" style={styles.artwork} />
-          <NoticeCard
-            title="Home access is off"
-            message="Sleep Home can’t see or change your lights, thermostat or fan. Allow Home access in Settings."
-            actions={[
-              {
-                label: 'Open Settings',
-                variant: 'prominent',
-                onPress: () => phoneSystem.openSettings(),
-              },
-            ]}
+          <AccessNotice
+            subject="home"
+            onOpenSettings={() => phoneSystem.openSettings()}
+            onCheckAgain={retryLoad}
           />
         </View>
       </Screen>
@@ -55,14 +50,15 @@ export function DevicesScreen(): ReactNode {
       {status === 'failed' && devices.length > 0 && (
         <NoticeCard
           title={LOAD_FAILURE_TITLE}
-          message="These are your devices as they were last seen."
+          message="This list may be out of date."
           actions={[{ label: 'Try again', onPress: retryLoad }]}
           style={styles.notice}
         />
       )}
     </>
   );
-  if (devices.length > 0) return <DeviceList devices={devices} header={header} />;
+  if (devices.length > 0)
+    return <DeviceList devices={devices} header={header} isStale={status === 'failed'} />;
 
   return (
     <Screen>
@@ -71,7 +67,7 @@ export function DevicesScreen(): ReactNode {
       {status === 'failed' && (
         <ErrorState
           title={LOAD_FAILURE_TITLE}
-          message="Check that your iPhone is on your home’s Wi-Fi."
+          message="Check your Wi-Fi connection."
           onRetry={retryLoad}
         />
       )}
@@ -89,5 +85,5 @@ export function DevicesScreen(): ReactNode {
 const styles = StyleSheet.create({
   denied: { flexGrow: 1, justifyContent: 'center', gap: spacing.md, paddingBottom: spacing.xxl },
   artwork: { height: 200 },
-  notice: { marginVertical: spacing.md },
+  notice: { marginTop: spacing.md },
 });

@@ -6,7 +6,7 @@ import { useDeviceCatalog } from '../../state/use-device-catalog';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 
-const MESSAGE = 'Link a sleep stage to a light, thermostat\u00A0or\u00A0fan.';
+const MESSAGE = 'Link a sleep stage to a light, thermostat or\u00A0fan.';
 
 export function NoRecipes(): ReactNode {
   const hasMappedDevices = listMappedDevices(useDeviceCatalog()).length > 0;

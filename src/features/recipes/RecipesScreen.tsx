@@ -2,9 +2,10 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { LockedNotice, LockedRecipes } from './LockedRecipes';
+import { LockedRecipes } from './LockedRecipes';
 import { NoRecipes } from './NoRecipes';
 import { RecipeList } from './RecipeList';
+import { RecipesNotice } from './RecipesNotice';
 import { StarterRecipes } from './StarterRecipes';
 import { useHubSchedule } from '../../state/use-hub-schedule';
 import { useIsUnlocked, usePaywallGate } from '../../state/use-paywall-gate';
@@ -51,7 +52,7 @@ export function RecipesScreen(): ReactNode {
       header={
         <View style={styles.header}>
           {tabHeader}
-          {!isUnlocked && <LockedNotice />}
+          <RecipesNotice />
         </View>
       }
       footer={

@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactNode, type Ref, useState } from 'react';
+import { type ReactNode, type Ref, useCallback, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { changeActionDevice } from './action-modes';
@@ -8,14 +8,11 @@ import { ActionRow } from './ActionRow';
 import { DevicePicker } from './DevicePicker';
 import { FieldError } from './FieldError';
 import { NoActions } from './NoActions';
+import type { DraftState } from './use-recipe-draft';
 import { useValueFormat } from './use-value-format';
 import type { Device } from '../../../domain/devices/device';
 import { findDevice } from '../../../domain/devices/device-roles';
-import {
-  type ActionDraft,
-  createActionDraft,
-  type RecipeDraft,
-} from '../../../domain/recipes/recipe-draft';
+import { type ActionDraft, createActionDraft } from '../../../domain/recipes/recipe-draft';
 import type { DraftErrors } from '../../../domain/recipes/validate-draft';
 import { useDeviceCatalog } from '../../../state/use-device-catalog';
 import { Card } from '../../../ui/Card';
@@ -26,12 +23,10 @@ import { spacing } from '../../../ui/theme';
 /** A picker without `row` adds an action. */
 type OpenSheet = { type: 'menu'; row: ActionDraft } | { type: 'picker'; row: ActionDraft | null };
 
-interface ActionListProps {
-  draft: RecipeDraft;
+interface ActionListProps extends DraftState {
   errors: DraftErrors | null;
   firstInvalidRowRef: Ref<View>;
   scrollToView: (view: View) => void;
-  onChange: (rows: ActionDraft[]) => void;
 }
 
 export function ActionList({
@@ -39,24 +34,26 @@ export function ActionList({
   errors,
   firstInvalidRowRef,
   scrollToView,
-  onChange,
+  updateDraft,
+  replaceRow,
 }: ActionListProps): ReactNode {
   const catalog = useDeviceCatalog();
   const format = useValueFormat();
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const firstInvalidIndex = errors?.actions.findIndex((error) => error !== null);
 
-  const openSheet = (nextSheet: OpenSheet): void => {
+  const openMenu = useCallback((row: ActionDraft) => {
     Keyboard.dismiss();
-    setSheet(nextSheet);
-  };
+    setSheet({ type: 'menu', row });
+  }, []);
   const closeSheet = (): void => setSheet(null);
-  const addAction = (): void => openSheet({ type: 'picker', row: null });
-  const replaceRow = (row: ActionDraft, nextRow: ActionDraft): void =>
-    onChange(rows.map((other) => (other === row ? nextRow : other)));
+  const addAction = (): void => {
+    Keyboard.dismiss();
+    setSheet({ type: 'picker', row: null });
+  };
   const selectDevice = (row: ActionDraft | null, device: Device): void => {
-    if (row) replaceRow(row, changeActionDevice(row, device, format));
-    else onChange([...rows, createActionDraft(device, format)]);
+    if (row) replaceRow(row.deviceId, changeActionDevice(row, device, format));
+    else updateDraft({ actions: [...rows, createActionDraft(device, format)] });
   };
 
   return (
@@ -79,17 +76,17 @@ export function ActionList({
                 device={device}
                 trigger={triggerStage}
                 error={errors?.actions[index] ?? null}
-                onChange={(nextRow) => replaceRow(row, nextRow)}
-                onOpenMenu={() => openSheet({ type: 'menu', row })}
+                replaceRow={replaceRow}
+                onOpenMenu={openMenu}
                 scrollToView={scrollToView}
               />
               {sheet?.type === 'menu' && sheet.row === row && (
                 <ActionMenu
                   row={row}
                   device={device}
-                  onChange={(nextRow) => replaceRow(row, nextRow)}
-                  onChangeDevice={() => openSheet({ type: 'picker', row })}
-                  onRemove={() => onChange(rows.filter((other) => other !== row))}
+                  onChange={(nextRow) => replaceRow(device.id, nextRow)}
+                  onChangeDevice={() => setSheet({ type: 'picker', row })}
+                  onRemove={() => updateDraft({ actions: rows.filter((other) => other !== row) })}
                   onClose={closeSheet}
                 />
               )}

@@ -1,9 +1,10 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { memo, type ReactNode, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { changeActionMode, describeAction } from './action-modes';
 import { FieldError } from './FieldError';
+import type { DraftState } from './use-recipe-draft';
 import { useValueFormat } from './use-value-format';
 import { FIELD_SHAPE, ValueField } from './ValueField';
 import type { Device } from '../../../domain/devices/device';
@@ -22,22 +23,21 @@ import { Touchable } from '../../../ui/Touchable';
 const MIN_COMPLETE_LENGTH = 2;
 const ICON_GAP = 14;
 
-interface ActionRowProps {
+interface ActionRowProps extends Pick<DraftState, 'replaceRow'> {
   row: ActionDraft;
   device: Device;
   trigger: TriggerStage;
   error: string | null;
-  onChange: (row: ActionDraft) => void;
-  onOpenMenu: () => void;
+  onOpenMenu: (row: ActionDraft) => void;
   scrollToView: (view: View) => void;
 }
 
-export function ActionRow({
+export const ActionRow = memo(function ActionRow({
   row,
   device,
   trigger,
   error,
-  onChange,
+  replaceRow,
   onOpenMenu,
   scrollToView,
 }: ActionRowProps): ReactNode {
@@ -59,7 +59,7 @@ export function ActionRow({
       <View style={styles.row}>
         <Touchable
           accessibilityHint="Changes or removes the action"
-          onPress={onOpenMenu}
+          onPress={() => onOpenMenu(row)}
           style={styles.device}
         >
           <Icon icon={icon} color={color} />
@@ -81,7 +81,7 @@ export function ActionRow({
             color={color}
             isFocused={isFocused}
             isInvalid={isErrorVisible}
-            onChange={(valueText) => onChange({ ...row, valueText })}
+            onChange={(valueText) => replaceRow(device.id, { ...row, valueText })}
             onFocusChange={setIsFocused}
           />
         ) : (
@@ -92,7 +92,10 @@ export function ActionRow({
             label={row.isOn ? 'On' : 'Off'}
             labelColor={color}
             onPress={() =>
-              onChange(changeActionMode(row, row.isOn ? 'turnOff' : 'turnOn', device, format))
+              replaceRow(
+                device.id,
+                changeActionMode(row, row.isOn ? 'turnOff' : 'turnOn', device, format),
+              )
             }
             style={FIELD_SHAPE}
           />
@@ -101,16 +104,25 @@ export function ActionRow({
       {isErrorVisible && <FieldError message={error} style={styles.error} />}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  // With large text, a wide field moves below the device.
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.xs,
+    paddingVertical: 10,
+  },
   device: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: '68%',
+    minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     gap: ICON_GAP,
-    paddingVertical: spacing.sm,
   },
   shrinkable: { flexShrink: 1 },
   subtitle: { flexDirection: 'row', alignItems: 'center', gap: 2 },

@@ -7,7 +7,8 @@ import { Text } from '../../../ui/Text';
 import { colors, fontFamilies, radii, sizes, spacing, typography } from '../../../ui/theme';
 
 const LABEL = 'Recipe name';
-const MAX_FONT_SCALE = 1.2;
+/** The toolbar cannot grow, and the name shares it with the Save button. */
+export const TOOLBAR_MAX_FONT_SCALE = 1.15;
 
 interface NameFieldProps {
   ref: Ref<TextInput>;
@@ -28,7 +29,7 @@ export function NameField({ ref, value, isInvalid, onChange }: NameFieldProps): 
             variant="summaryTitle"
             color={name ? colors.primary : colors.tertiary}
             numberOfLines={1}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={TOOLBAR_MAX_FONT_SCALE}
             style={styles.titleText}
           >
             {name || LABEL}
@@ -46,7 +47,7 @@ export function NameField({ ref, value, isInvalid, onChange }: NameFieldProps): 
         keyboardAppearance="dark"
         returnKeyType="done"
         autoComplete="off"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={TOOLBAR_MAX_FONT_SCALE}
         onChangeText={onChange}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}

@@ -6,12 +6,13 @@ import { buildDraftRecipe } from './draft-recipe';
 import { DraftNotes } from './DraftNotes';
 import { FieldError } from './FieldError';
 import { LastNightCard } from './LastNightCard';
-import { NameField } from './NameField';
+import { NameField, TOOLBAR_MAX_FONT_SCALE } from './NameField';
 import { RecipePreviewControl } from './RecipePreviewControl';
 import { TransitionSlider } from './TransitionSlider';
 import { TriggerPicker } from './TriggerPicker';
 import type { EditorExit } from './use-editor-exit';
 import { useFormScroll } from './use-form-scroll';
+import type { DraftState } from './use-recipe-draft';
 import { useValueFormat } from './use-value-format';
 import type { RecipeDraft } from '../../../domain/recipes/recipe-draft';
 import { type DraftErrors, validateDraft } from '../../../domain/recipes/validate-draft';
@@ -22,17 +23,13 @@ import { playHaptic } from '../../../ui/haptics';
 import { Screen } from '../../../ui/Screen';
 import { Toolbar } from '../../../ui/Toolbar';
 
-interface RecipeFormProps extends EditorExit {
-  draft: RecipeDraft;
-  updateDraft: (changes: Partial<RecipeDraft>) => void;
-}
-
 export function RecipeForm({
   draft,
   updateDraft,
+  replaceRow,
   saveRecipe,
   deleteRecipe,
-}: RecipeFormProps): ReactNode {
+}: DraftState & EditorExit): ReactNode {
   const catalog = useDeviceCatalog();
   const format = useValueFormat();
   const { scrollRef, contentRef, scrollToView } = useFormScroll();
@@ -70,6 +67,7 @@ export function RecipeForm({
       trailing={
         <Chip
           label="Save"
+          maxFontSizeMultiplier={TOOLBAR_MAX_FONT_SCALE}
           variant={validation.isOk() ? 'prominent' : 'outlined'}
           onPress={() => validation.match(saveRecipe, revealErrors)}
         />
@@ -81,16 +79,14 @@ export function RecipeForm({
     <Screen toolbar={toolbar} scrollRef={scrollRef}>
       <View ref={contentRef}>
         {errors?.name && <FieldError message={errors.name} style={styles.nameError} />}
-        <TriggerPicker
-          value={draft.triggerStage}
-          onChange={(triggerStage) => updateDraft({ triggerStage })}
-        />
+        <TriggerPicker value={draft.triggerStage} updateDraft={updateDraft} />
         <ActionList
           draft={draft}
           errors={errors}
           firstInvalidRowRef={firstInvalidRowRef}
           scrollToView={scrollToView}
-          onChange={(actions) => updateDraft({ actions })}
+          updateDraft={updateDraft}
+          replaceRow={replaceRow}
         />
         <DraftNotes recipe={recipe} />
         <TransitionSlider

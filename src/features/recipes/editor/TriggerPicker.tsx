@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { DraftState } from './use-recipe-draft';
 import { TRIGGER_STAGES, type TriggerStage } from '../../../domain/recipes/recipe';
 import { Chip } from '../../../ui/Chip';
 import { playHaptic } from '../../../ui/haptics';
@@ -8,12 +9,14 @@ import { SectionHeader } from '../../../ui/SectionHeader';
 import { applyOpacity, colors, spacing, stageColors } from '../../../ui/theme';
 import { TRIGGER_COLORS, TRIGGER_LABELS } from '../../../ui/triggers';
 
-interface TriggerPickerProps {
+interface TriggerPickerProps extends Pick<DraftState, 'updateDraft'> {
   value: TriggerStage;
-  onChange: (trigger: TriggerStage) => void;
 }
 
-export function TriggerPicker({ value, onChange }: TriggerPickerProps): ReactNode {
+export const TriggerPicker = memo(function TriggerPicker({
+  value,
+  updateDraft,
+}: TriggerPickerProps): ReactNode {
   return (
     <View>
       <SectionHeader title="When" />
@@ -25,7 +28,7 @@ export function TriggerPicker({ value, onChange }: TriggerPickerProps): ReactNod
               isSelected={trigger === value}
               onPress={() => {
                 playHaptic('selection');
-                onChange(trigger);
+                updateDraft({ triggerStage: trigger });
               }}
             />
           </View>
@@ -33,7 +36,7 @@ export function TriggerPicker({ value, onChange }: TriggerPickerProps): ReactNod
       </View>
     </View>
   );
-}
+});
 
 interface TriggerChipProps {
   trigger: TriggerStage;
