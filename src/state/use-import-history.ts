@@ -1,5 +1,5 @@
-import { formatCount } from '../domain/format/text-format';
 import { useServices } from './use-services';
+import { formatCount } from '../domain/format/text-format';
 import { showErrorToast, showInfoToast, showSuccessToast } from '../ui/toasts';
 
 /** The outcome is also a toast, because the import's card may be scrolled out of view. */

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { G, Rect } from 'react-native-svg';
+import { G } from 'react-native-svg';
 
 import { getRowCenterY, type NightChartLayout } from './night-chart-layout';
 import { GUTTER_WIDTH } from './time-axis';
+import { Bar } from '../../ui/charts/Bar';
 import { FadingFill } from '../../ui/charts/FadingFill';
 import { HypnogramShapes } from '../../ui/Hypnogram';
 import { HYPNOGRAM_METRICS, layOutHypnogram } from '../../ui/hypnogram-layout';
@@ -28,20 +29,20 @@ export function StageShapes({ layout }: { layout: NightChartLayout }): ReactNode
         bottomOpacity={0.06}
       >
         {bands.map(({ x, width }, index) => (
-          <Rect key={index} x={x} y={bandTop} width={width} height={plotHeight - bandTop} />
+          <Bar key={index} x={x} y={bandTop} width={width} height={plotHeight - bandTop} />
         ))}
       </FadingFill>
       {hasStages ? (
         <HypnogramShapes segments={segments} interval={axis.interval} width={plotWidth} />
       ) : (
         bars.map(({ stage, x, width }, index) => (
-          <Rect
+          <Bar
             key={index}
             x={x}
             y={getRowCenterY(layout, stage) - barHeight / 2}
             width={width}
             height={barHeight}
-            rx={Math.min(barRadius, width / 2)}
+            radius={barRadius}
             fill={stageColors[stage]}
           />
         ))

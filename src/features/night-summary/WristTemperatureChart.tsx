@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import Svg, { Rect } from 'react-native-svg';
+import Svg from 'react-native-svg';
 
 import { AXIS_HEIGHT, AxisLabels } from './AxisLabels';
 import { MetricHeader } from './MetricHeader';
 import type { SectionProps } from './section-props';
 import { GUTTER_WIDTH } from './time-axis';
 import { convertDeltaToDisplayUnit, convertToDisplayUnit } from '../../domain/settings/temperature';
+import { Bar } from '../../ui/charts/Bar';
 import { createLinearScale } from '../../ui/charts/chart-scale';
 import { ChartFrame } from '../../ui/charts/ChartFrame';
 import { ChartLabel } from '../../ui/charts/ChartLabel';
@@ -95,13 +96,13 @@ function TemperaturePlot({ summary, axis: { width }, formatter }: SectionProps):
           if (delta === null) return null;
           const height = Math.max(MIN_BAR_HEIGHT, Math.abs(getY(delta) - getY(0)));
           return (
-            <Rect
+            <Bar
               key={index}
               x={getX(index) - BAR_WIDTH / 2}
               y={getY(delta / 2) - height / 2}
               width={BAR_WIDTH}
               height={height}
-              rx={Math.min(2.5, height / 2)}
+              radius={2.5}
               fill={index === days.length - 1 ? colors.primary : colors.chartBar}
             />
           );

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import Svg, { Rect } from 'react-native-svg';
+import Svg from 'react-native-svg';
 
 import { formatHoursAndMinutes, formatLongDuration } from '../../domain/format/duration-format';
 import type { Formatter } from '../../domain/format/formatter';
@@ -9,6 +9,7 @@ import {
   type WeeklyReport,
 } from '../../domain/reports/weekly-report';
 import { useFormatter } from '../../state/use-formatter';
+import { Bar } from '../../ui/charts/Bar';
 import { createLinearScale } from '../../ui/charts/chart-scale';
 import { ChartFrame } from '../../ui/charts/ChartFrame';
 import { ChartLabel } from '../../ui/charts/ChartLabel';
@@ -44,13 +45,13 @@ export function WeekChart({ report }: { report: WeeklyReport }): ReactNode {
         {days.map((day, index) => {
           const height = Math.max(BAR_WIDTH, PLOT_BOTTOM - getY(day.asleepMin ?? 0));
           return (
-            <Rect
+            <Bar
               key={day.wakeDate}
               x={(index + 0.5) * BAR_PITCH - BAR_WIDTH / 2}
               y={PLOT_BOTTOM - height}
               width={BAR_WIDTH}
               height={height}
-              rx={BAR_WIDTH / 2}
+              radius={BAR_WIDTH / 2}
               fill={getBarColor(day)}
             />
           );
