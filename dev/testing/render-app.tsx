@@ -1,5 +1,6 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { Profiler } from 'react';
 
 import { createTestPhone } from './test-phone';
 import { iosNativeControls } from '../../src/adapters/ios-native-controls';
@@ -17,14 +18,23 @@ export interface RenderedApp {
   /** Runs `action`, and waits until the services are idle and React has rendered. */
   runAction: (action: () => unknown) => Promise<void>;
   openPath: (path: string) => Promise<void>;
+  /** How often React has committed an update anywhere in the app. */
+  getCommitCount: () => number;
 }
 
 /** Launches and renders the app on `phone`, whatever its state. */
-export async function renderLaunch(phone: SimulatedPhone): Promise<AppRuntime> {
+export async function renderLaunch(
+  phone: SimulatedPhone,
+  onCommit: () => void = () => undefined,
+): Promise<AppRuntime> {
   const runtime = new AppRuntime(phone.launchProcess());
   await runtime.launch();
   await phone.clock.waitForIdle();
-  render(<App runtime={runtime} nativeControls={iosNativeControls} />);
+  render(
+    <Profiler id="app" onRender={onCommit}>
+      <App runtime={runtime} nativeControls={iosNativeControls} />
+    </Profiler>,
+  );
   await act(() => phone.clock.waitForIdle());
   await screen.findAllByRole('button', {}, { timeout: FIRST_RENDER_TIMEOUT_MS });
   return runtime;
@@ -34,7 +44,8 @@ export async function renderLaunch(phone: SimulatedPhone): Promise<AppRuntime> {
 export async function renderApp(entitlement: Entitlement = 'active'): Promise<RenderedApp> {
   const phone = await createTestPhone();
   phone.billing.setEntitlement(entitlement);
-  const state = (await renderLaunch(phone)).store.getState();
+  let commitCount = 0;
+  const state = (await renderLaunch(phone, () => commitCount++)).store.getState();
   if (state.status !== 'ready') throw new Error(`The runtime's status is ${state.status}.`);
 
   const runAction = (action: () => unknown): Promise<void> =>
@@ -45,5 +56,11 @@ export async function renderApp(entitlement: Entitlement = 'active'): Promise<Re
 
   const { services } = state;
   await runAction(() => services.settings.updateSettings({ isOnboarded: true }));
-  return { phone, services, runAction, openPath: (path) => runAction(() => router.navigate(path)) };
+  return {
+    phone,
+    services,
+    runAction,
+    openPath: (path) => runAction(() => router.navigate(path)),
+    getCommitCount: () => commitCount,
+  };
 }

@@ -9,13 +9,16 @@ export function useCurrentMinute(): Timestamp {
   const { clock } = useServices();
   const [minuteStartAt, setMinuteStartAt] = useState(() => getMinuteStart(clock.now()));
 
-  useEffect(
-    () =>
-      clock.scheduleAt(minuteStartAt + MINUTE_MS, () =>
-        setMinuteStartAt(getMinuteStart(clock.now())),
-      ),
-    [clock, minuteStartAt],
-  );
+  useEffect(() => {
+    let cancelTimer: () => void;
+    const updateMinute = (): void => {
+      const startAt = getMinuteStart(clock.now());
+      setMinuteStartAt(startAt);
+      cancelTimer = clock.scheduleAt(startAt + MINUTE_MS, updateMinute);
+    };
+    updateMinute();
+    return () => cancelTimer();
+  }, [clock]);
 
   return minuteStartAt;
 }

@@ -71,7 +71,7 @@ function StageLabel({ now }: { now: Timestamp }): ReactNode {
     observation ? describeObservationSource(observation, now) : 'waiting for your watch',
   );
   return (
-    <Text align="center" color={bedsideColors.text}>
+    <Text align="center" color={bedsideColors.text} style={styles.stage}>
       <Span font="medium" color={bedsideColors.clock}>
         {stage}
       </Span>{' '}
@@ -84,5 +84,6 @@ const styles = StyleSheet.create({
   container: { flexGrow: 4, justifyContent: 'center', paddingHorizontal: spacing.xs },
   compactClock: { fontSize: 112, lineHeight: 124 },
   greeting: { marginBottom: spacing.sm },
-  elapsed: { marginTop: 6 },
+  stage: { marginHorizontal: spacing.sm },
+  elapsed: { marginTop: 6, marginHorizontal: spacing.sm },
 });

@@ -19,6 +19,8 @@ import { bedsideColors, radii, spacing } from '../../ui/theme';
 import { Touchable, type TouchableProps } from '../../ui/Touchable';
 
 const CIRCLE_SIZE = 52;
+/** Five controls must fit one line of the narrowest phone. */
+const MAX_FONT_SCALE = 1.4;
 
 export function BedsideControls(): ReactNode {
   const { isBedsideClockHidden } = useSettings();
@@ -72,7 +74,7 @@ function Control({
       <View style={styles.circle}>
         <Icon icon={icon} color={bedsideColors.buttonText} />
       </View>
-      <Text variant="note" color={bedsideColors.text}>
+      <Text variant="note" color={bedsideColors.text} maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {label}
       </Text>
     </Touchable>

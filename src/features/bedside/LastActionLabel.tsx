@@ -1,4 +1,5 @@
 import BatteryCharging from 'lucide-react-native/icons/battery-charging';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Plane from 'lucide-react-native/icons/plane';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';

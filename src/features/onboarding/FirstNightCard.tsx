@@ -1,7 +1,7 @@
 import BatteryCharging from 'lucide-react-native/icons/battery-charging';
 import Download from 'lucide-react-native/icons/download';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useServices } from '../../state/use-services';
@@ -26,30 +26,24 @@ export function FirstNightCard(): ReactNode {
         subtitle="It stays open and charging all night."
       />
       <Separator />
-      {(status === 'idle' || status === 'failed') && (
-        <ListRow
-          icon={Download}
-          title="Import past nights"
-          subtitle="Up to a year, from Health."
-          trailing={
+      <ListRow
+        icon={Download}
+        title="Import past nights"
+        subtitle={
+          status === 'idle' ? 'Up to a year, from Health.' : <ImportStatus {...importState} />
+        }
+        trailing={
+          (status === 'idle' || status === 'failed') && (
             <Chip
               label="Import"
               aria-label="Import past nights"
               onPress={() => historyImporter.importHistory()}
             />
-          }
-        />
-      )}
-      {status !== 'idle' && (
-        <View style={styles.importStatus}>
-          <ImportStatus {...importState} />
-        </View>
-      )}
+          )
+        }
+      />
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
-  card: { marginTop: spacing.sm, paddingVertical: 0 },
-  importStatus: { minHeight: 66, justifyContent: 'center', paddingVertical: spacing.sm },
-});
+const styles = StyleSheet.create({ card: { marginTop: spacing.sm, paddingVertical: 0 } });

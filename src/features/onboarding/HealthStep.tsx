@@ -2,6 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { HealthDataCard } from './HealthDataCard';
 import { StepArtwork } from './StepArtwork';
 import { StepLayout, type StepProps } from './StepLayout';
 import { useHealthAccess, useRecheckHealthAccess } from '../../state/use-health-access';
@@ -10,17 +11,21 @@ import { useServices } from '../../state/use-services';
 import { AccessNotice } from '../../ui/AccessNotice';
 import { IconLabel } from '../../ui/IconLabel';
 import { colors, spacing } from '../../ui/theme';
-import Lock from 'lucide-react-native/icons/lock';
+
+const STEP_TEXTS = {
+  explaining: { title: 'Connect your sleep', footnote: 'Next, iOS asks which data to share.' },
+  no_data: { title: 'Connect your sleep', footnote: 'Sounds and the alarm still work without it.' },
+  receiving: { title: 'Your sleep\nis connected', footnote: 'Wear your Apple Watch to bed.' },
+};
 
 export function HealthStep({ onBack, onContinue }: StepProps): ReactNode {
   const { healthAccess, phoneSystem } = useServices();
-  const access = useHealthAccess();
+  const result = useHealthAccess() === 'receiving' ? 'receiving' : 'no_data';
   const recheckAccess = useRecheckHealthAccess();
   const runAction = useRunAction();
-  // Before the prompt, Health has no data either.
+  // Health returns no data before its prompt either, so the access alone does not tell the phase.
   const [hasRequested, setHasRequested] = useState(false);
-  const isConnected = hasRequested && access === 'receiving';
-  const hasNoData = hasRequested && access !== 'receiving';
+  const phase = hasRequested ? result : 'explaining';
 
   const requestAccess = async (): Promise<void> => {
     await runAction('health_access_failed', () => healthAccess.requestAccess());
@@ -32,39 +37,33 @@ export function HealthStep({ onBack, onContinue }: StepProps): ReactNode {
       step="health"
       onBack={onBack}
       artwork={<StepArtwork name="onboarding-health" />}
-      title={isConnected ? 'Your sleep\nis connected' : 'Connect your sleep'}
       message="Sleep Home reads your stages, heart rate, HRV and wrist temperature from Health."
       button={{ label: 'Continue', onPress: hasRequested ? onContinue : requestAccess }}
-      footnote={getFootnote(hasRequested, isConnected)}
+      {...STEP_TEXTS[phase]}
     >
-      {hasNoData ? (
+      {phase === 'explaining' && <HealthDataCard />}
+      {phase === 'no_data' && (
         <AccessNotice
           subject="health"
           onOpenSettings={() => phoneSystem.openSettings()}
           onCheckAgain={recheckAccess}
           style={styles.notice}
         />
-      ) : (
+      )}
+      {phase === 'receiving' && (
         <IconLabel
-          icon={isConnected ? CircleCheck : Lock}
+          icon={CircleCheck}
           iconColor={colors.climate}
-          variant="label"
+          variant="rowTitle"
           color={colors.primary}
           isCentered
           style={styles.status}
         >
-          {isConnected ? 'Receiving data from Health' : 'None of it leaves your iPhone'}
+          Receiving data from Health
         </IconLabel>
       )}
     </StepLayout>
   );
-}
-
-function getFootnote(hasRequested: boolean, isConnected: boolean): string {
-  if (!hasRequested) return 'Next, iOS asks which data to share.';
-  return isConnected
-    ? 'Wear your Apple Watch to bed.'
-    : 'Sounds and the alarm still work without it.';
 }
 
 const styles = StyleSheet.create({

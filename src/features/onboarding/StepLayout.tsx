@@ -94,7 +94,7 @@ function StepFooter({
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  message: { marginVertical: spacing.sm, paddingHorizontal: spacing.xs },
+  message: { alignSelf: 'center', maxWidth: 340, marginVertical: spacing.sm },
   footnote: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -5,11 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { StepLayout, type StepProps } from './StepLayout';
 import { Artwork } from '../../ui/Artwork';
 import { Text } from '../../ui/Text';
-import { layout } from '../../ui/theme';
+import { layout, spacing } from '../../ui/theme';
 import { useScreenInsets } from '../../ui/use-screen-insets';
 
-/** The bottom of the artwork is plain ground, on which the title begins. */
-const TITLE_OVERLAP = 52;
+/** The bottom of the artwork is plain ground, on which the title may begin. */
+const MAX_TITLE_OVERLAP = 84;
 
 export function WelcomeStep({ onContinue }: Pick<StepProps, 'onContinue'>): ReactNode {
   const insets = useScreenInsets();
@@ -18,11 +18,10 @@ export function WelcomeStep({ onContinue }: Pick<StepProps, 'onContinue'>): Reac
       step="welcome"
       artwork={
         <View style={styles.sky}>
-          <Artwork
-            name="onboarding-welcome"
-            fit="cover"
-            style={[styles.artwork, { top: -insets.top }]}
-          />
+          <View style={[styles.artworkFrame, { top: -insets.top }]}>
+            <Artwork name="onboarding-welcome" />
+            <View style={styles.spacer} />
+          </View>
           <Text variant="sectionTitle" align="center">
             Sleep Home
           </Text>
@@ -38,8 +37,10 @@ export function WelcomeStep({ onContinue }: Pick<StepProps, 'onContinue'>): Reac
 }
 
 const styles = StyleSheet.create({
-  sky: { flexGrow: 1, minHeight: 280, paddingTop: 10 },
-  artwork: {
+  sky: { flexGrow: 1, minHeight: 324, paddingTop: spacing.xxs },
+  // Artwork that is taller than the frame loses its top, never the house.
+  artworkFrame: {
+    justifyContent: 'flex-end',
     position: 'absolute',
     left: -layout.screenMargin,
     right: -layout.screenMargin,

@@ -50,7 +50,7 @@ export function ExportRow(): ReactNode {
       {status === 'choosing' && (
         <ChoiceSheet
           title="Export data"
-          message="The file contains health data, so share it with care."
+          message="It holds health data, so share it with care."
           options={FORMATS}
           onSelect={exportData}
           onClose={() => setStatus('idle')}

@@ -56,7 +56,7 @@ export function NotificationSection(): ReactNode {
       {isBlocked && (
         <NoticeCard
           title="Notifications are off"
-          message="iOS doesn’t let Sleep Home send them. Allow Notifications in Settings, then come back."
+          message="iOS doesn’t let Sleep Home send them. Allow Notifications in Settings first."
           actions={[
             {
               label: 'Open Settings',

@@ -57,7 +57,7 @@ export function WakeWindowBlock({ now }: { now: Timestamp }): ReactNode {
 
 const styles = StyleSheet.create({
   // The moon is in the remaining width.
-  block: { width: '85%', marginTop: spacing.md, gap: 1 },
+  block: { width: '88%', marginTop: spacing.md, gap: 1 },
   labelRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
   label: { flexShrink: 1 },
   longValue: { fontSize: 53 },
