@@ -22,7 +22,7 @@ export function WelcomeStep({ onContinue }: Pick<StepProps, 'onContinue'>): Reac
             <Artwork name="onboarding-welcome" />
             <View style={styles.spacer} />
           </View>
-          <Text variant="sectionTitle" align="center">
+          <Text variant="sectionTitle" align="center" maxFontSizeMultiplier={1}>
             Sleep Home
           </Text>
         </View>
@@ -44,6 +44,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: -layout.screenMargin,
     right: -layout.screenMargin,
-    bottom: -TITLE_OVERLAP,
+    bottom: -MAX_TITLE_OVERLAP,
   },
+  spacer: { flexGrow: 1 },
 });
