@@ -1,33 +1,26 @@
+import { useFonts } from 'expo-font';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
-import { useStore } from 'zustand';
 
-import { browserNativeControls } from './browser-native-controls';
-import { BrowserDialogHost } from './BrowserDialogHost';
-import { DevSession } from './dev-session';
+import { BrowserLayout } from './BrowserLayout';
+import { IosLayout } from './IosLayout';
 import { PhoneFrame } from './PhoneFrame';
-import { iosNativeControls } from '../../src/adapters/ios-native-controls';
-import { App } from '../../src/App';
+import { SessionApp } from './SessionApp';
+import { startSession } from './start-session';
+import { FONT_SOURCES } from '../../src/ui/fonts';
+import { SimulatorContext } from '../simulator/use-simulator';
 
-// Fast Refresh runs this module again, and a second session could not open the database.
-const session = (globalThis.devSession ??= startSession());
-
-function startSession(): DevSession {
-  const newSession = new DevSession(globalThis.devSessionOptions);
-  newSession.start();
-  return newSession;
-}
+const { session, simulator } = startSession();
+const Layout = Platform.OS === 'web' ? BrowserLayout : IosLayout;
 
 export function DevApp(): ReactNode {
-  const runtime = useStore(session.store, (state) => state.runtime);
-  const launchCount = useStore(session.store, (state) => state.launchCount);
-
-  if (Platform.OS !== 'web')
-    return <App key={launchCount} runtime={runtime} nativeControls={iosNativeControls} />;
+  const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
+  const app = <SessionApp session={session} />;
+  if (!simulator) return <PhoneFrame>{app}</PhoneFrame>;
+  if (!areFontsLoaded && fontError === null) return null;
   return (
-    <PhoneFrame>
-      <App key={launchCount} runtime={runtime} nativeControls={browserNativeControls} />
-      <BrowserDialogHost />
-    </PhoneFrame>
+    <SimulatorContext value={simulator}>
+      <Layout>{app}</Layout>
+    </SimulatorContext>
   );
 }

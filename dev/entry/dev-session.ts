@@ -1,10 +1,12 @@
 import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { getDeviceTimeZone } from './device-time-zone';
 import { mirrorAudio } from './mirror-audio';
+import { runClock } from './run-clock';
 import { waitForMacrotask } from './wait-for-macrotask';
-import { getDeviceTimeZone } from '../../src/adapters/device-time-zone';
 import { createSqliteConnection } from '../../src/adapters/sqlite-connection';
 import type { Timestamp } from '../../src/domain/time/timestamp';
 import { AppRuntime } from '../../src/services/app-runtime';
@@ -14,13 +16,14 @@ import { SimulatedPhone } from '../fakes/simulated-phone';
 
 const DATABASE_FILE_NAME = 'sleep-home-dev.db';
 const EVENING_TIME = { hour: 22, minute: 12 };
-const TICK_INTERVAL_MS = 100;
 
 export interface DevSessionOptions {
   /** Defaults to this evening. */
   startAt?: Timestamp;
   /** Virtual milliseconds per real millisecond. At 0, only timers that are already due fire. */
   clockSpeed?: number;
+  /** Defaults to true. Without the simulator, Health is empty and a reload resets every fake. */
+  hasSimulator?: boolean;
 }
 
 interface DevSessionState {
@@ -69,11 +72,27 @@ export class DevSession {
     return this.store.getState().runtime.store.getState().status === 'ready';
   }
 
-  /** Launches the app and starts the clock. */
-  start(): void {
+  isTerminated(): boolean {
+    return this.phone.appProcess?.getState() === 'terminated';
+  }
+
+  /** Call before `start`. */
+  async deleteDatabase(): Promise<void> {
+    // Deleting a file that does not exist would reject.
+    await (await openDatabaseAsync(DATABASE_FILE_NAME)).closeAsync();
+    await deleteDatabaseAsync(DATABASE_FILE_NAME);
+  }
+
+  /** Starts the clock and launches the app. */
+  async start(): Promise<void> {
     mirrorAudio(this.phone);
-    void this.store.getState().runtime.launch();
-    void this.runClock();
+    void runClock(this.phone.clock, () => this.store.getState().clockSpeed);
+    await this.store.getState().runtime.launch();
+  }
+
+  /** Brings the app to the foreground from any state, as a tap on its icon does. */
+  openApp(): Promise<void> {
+    return this.isTerminated() ? this.relaunchApp() : this.phone.unlockPhone();
   }
 
   /** Terminates the app's process and launches a new one. The phone keeps its state. */
@@ -89,15 +108,5 @@ export class DevSession {
 
   openPath(path: string): void {
     router.navigate(path);
-  }
-
-  private async runClock(): Promise<never> {
-    let previousTickAt = Date.now();
-    for (;;) {
-      await new Promise((resolve) => setTimeout(resolve, TICK_INTERVAL_MS));
-      const elapsedMs = Date.now() - previousTickAt;
-      previousTickAt += elapsedMs;
-      await this.phone.clock.advanceBy(elapsedMs * this.store.getState().clockSpeed);
-    }
   }
 }

@@ -25,6 +25,8 @@ export interface OpenOptions {
   clockSpeed?: number;
   /** 2 is the 200% text size. */
   textScale?: number;
+  /** Adds the simulator panel, and the watch and Health data that a visitor starts with. */
+  hasSimulator?: boolean;
 }
 
 /** Opens the dev entry in a page, and arranges the simulated phone behind it. */
@@ -46,6 +48,7 @@ export class AppDriver {
     startAt = DEFAULT_START_AT,
     clockSpeed = 0,
     textScale = 1,
+    hasSimulator = false,
   }: OpenOptions = {}): Promise<void> {
     // Under a dev server, an edit would otherwise reload the page in the middle of a test.
     await this.page.routeWebSocket(/\/(hot|message)/, () => undefined);
@@ -53,7 +56,7 @@ export class AppDriver {
       (options) => {
         globalThis.devSessionOptions = options;
       },
-      { startAt, clockSpeed },
+      { startAt, clockSpeed, hasSimulator },
     );
     if (textScale !== 1) await this.page.addInitScript(installTextScale, textScale);
     await this.page.goto('/', { timeout: LAUNCH_TIMEOUT_MS });

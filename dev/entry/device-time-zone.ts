@@ -1,6 +1,6 @@
 import { getCalendars } from 'expo-localization';
 
-import type { TimeZone } from '../domain/time/local-time';
+import type { TimeZone } from '../../src/domain/time/local-time';
 
 export function getDeviceTimeZone(): TimeZone {
   return {

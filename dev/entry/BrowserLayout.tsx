@@ -1,0 +1,34 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { BrowserScreenContainer } from './BrowserContainers';
+import { PhoneFrame } from './PhoneFrame';
+import { usePhoneDisplay } from './use-phone-display';
+import { SimulatorPanel } from '../simulator/panel/SimulatorPanel';
+import { SimulatorSheet } from '../simulator/SimulatorSheet';
+import { SimulatedStatusBar } from '../simulator/system/SimulatedStatusBar';
+import { SystemScreens } from '../simulator/system/SystemScreens';
+import { useSimulatorState } from '../simulator/use-simulator';
+
+/** Puts the simulator beside the app in a wide window, and in a sheet in a narrow one. */
+export function BrowserLayout({ children }: PropsWithChildren): ReactNode {
+  const { isFramed, hasWidePanel } = usePhoneDisplay();
+  const isAppHidden = useSimulatorState(({ screen }) => screen !== 'app');
+  const isAppTerminated = useSimulatorState((state) => state.isAppTerminated);
+  return (
+    <PhoneFrame
+      sidePanel={<SimulatorPanel hasTwoColumns={hasWidePanel} />}
+      areModalsHidden={isAppHidden}
+    >
+      <View aria-hidden={isAppHidden} style={styles.app}>
+        {!isAppTerminated && children}
+      </View>
+      <BrowserScreenContainer>
+        <SystemScreens />
+        {isFramed ? <SimulatedStatusBar /> : <SimulatorSheet />}
+      </BrowserScreenContainer>
+    </PhoneFrame>
+  );
+}
+
+const styles = StyleSheet.create({ app: { flex: 1 } });

@@ -1,0 +1,17 @@
+import { insertActionLog } from '../../src/database/repositories/action-log-repository';
+import type { Services } from '../../src/services/create-services';
+import { generateActionLog } from '../generators/generate-action-log';
+import { Random } from '../generators/random';
+import { storeGeneratedNights } from '../generators/store-generated-nights';
+
+export const HISTORY_NIGHT_COUNT = 90;
+
+/** Fills the dates that have no night yet, and returns the number of nights that it added. */
+export async function loadHistory(services: Services): Promise<number> {
+  const nights = await storeGeneratedNights(services, { nightCount: HISTORY_NIGHT_COUNT });
+  const random = new Random(1);
+  const entries = nights.flatMap((night) => generateActionLog(night, random));
+  await services.database.write((transaction) => insertActionLog(transaction, entries));
+  await services.reportGenerator.generateDueReports();
+  return nights.length;
+}
