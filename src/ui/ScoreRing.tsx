@@ -4,9 +4,9 @@ import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import Svg, { Circle, G } from 'react-native-svg';
 
 import { useTransitionValue } from './animation';
-import { layOutScoreArcs, type ScoreArc } from '../domain/scoring/score-arcs';
 import { Text } from './Text';
 import { colors, motion, scorePartColors } from './theme';
+import { layOutScoreArcs, type ScoreArc } from '../domain/scoring/score-arcs';
 import type { ScoreParts } from '../domain/sleep/night';
 
 const RING_METRICS = {

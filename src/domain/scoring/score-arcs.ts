@@ -1,5 +1,5 @@
-import { calculateSum } from '../math/statistics';
 import { SCORE_PART_NAMES, SCORE_WEIGHTS, type ScorePartName } from './sleep-score';
+import { calculateSum } from '../math/statistics';
 import type { ScoreParts } from '../sleep/night';
 
 /** Lengths are along the ring, clockwise from the top. */

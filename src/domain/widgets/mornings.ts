@@ -1,5 +1,5 @@
-import { getUsualWakeMinute } from '../sleep/usual-times';
 import type { Night } from '../sleep/night';
+import { getUsualWakeMinute } from '../sleep/usual-times';
 import { HOUR_MS } from '../time/duration';
 import {
   addDays,

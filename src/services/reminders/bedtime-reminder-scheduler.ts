@@ -7,8 +7,8 @@ import { planBedtimeReminders } from '../../domain/reminders/bedtime-reminders';
 import type { LocalNotification } from '../../platform/notifier';
 import type { AlarmController } from '../alarm/alarm-controller';
 import { createCoalescedTask } from '../coalesced-task';
-import { createPhoneFormatter, type FormatterDependencies } from '../phone-formatter';
 import type { NightController } from '../night/night-controller';
+import { createPhoneFormatter, type FormatterDependencies } from '../phone-formatter';
 import type { ServiceContext } from '../service-context';
 import { subscribeToFields } from '../subscribe-to-fields';
 

@@ -15,6 +15,7 @@ beforeEach(async () => {
   const settings = { isNightReadyNotificationEnabled: true };
   app = await createTestApp({ entitlementExpiresAt: EXPIRES_AT, settings });
   phone = app.phone;
+  phone.notifier.setPermission('granted');
 });
 
 async function readWidget(widget) {
