@@ -1,3 +1,4 @@
+import { notifyManager } from '@tanstack/react-query';
 import { act, render, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { Profiler } from 'react';
@@ -11,6 +12,9 @@ import type { Services } from '../../src/services/create-services';
 import type { SimulatedPhone } from '../fakes/simulated-phone';
 
 const FIRST_RENDER_TIMEOUT_MS = 30_000;
+
+// By default a query's result renders from a timer, which can fire after `act` has returned.
+notifyManager.setScheduler(queueMicrotask);
 
 export interface RenderedApp {
   phone: SimulatedPhone;

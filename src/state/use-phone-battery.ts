@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
-import type { PhoneBattery } from '../platform/phone-system';
 import { useServices } from './use-services';
+import type { PhoneBattery } from '../platform/phone-system';
 
 /** Returns `null` until the battery has been read, and when it cannot be. */
 export function usePhoneBattery(): PhoneBattery | null {

@@ -58,8 +58,8 @@ function useLineContent(readiness: ReadinessInput): {
   });
 
   const hint = { icon: Info, color: colors.climate };
-  if (hasProblem) return { icon: CircleAlert, color: colors.alert, text };
   if (isNightActive) return { ...hint, text: 'Only the bedside screen keeps iPhone awake.' };
+  if (hasProblem) return { icon: CircleAlert, color: colors.alert, text };
   if (!hasStartedBefore) return { ...hint, text: 'Leave your iPhone open and charging tonight.' };
   return { icon: CircleCheck, color: colors.climate, text };
 }

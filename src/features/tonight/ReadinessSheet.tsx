@@ -30,8 +30,8 @@ export function ReadinessSheet(): ReactNode {
   return (
     <Sheet title="Before you sleep">
       <Text variant="bodySerif">
-        Tap Start night, then leave your iPhone open and charging. Its screen stays on, almost
-        black.
+        Once the night starts, leave your iPhone open and charging. The bedside screen stays on,
+        almost black.
       </Text>
       <Card style={styles.outcomes}>
         <ExplanationRow

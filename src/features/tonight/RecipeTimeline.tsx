@@ -47,7 +47,7 @@ export function RecipeTimeline({ steps, wakeTime }: RecipeTimelineProps): ReactN
                 />
               </View>
             )}
-            <StepContent step={step} wakeTime={wakeTime} isInline={steps.length === 1} />
+            <StepContent step={step} wakeTime={wakeTime} />
           </View>
         );
       })}
@@ -55,39 +55,28 @@ export function RecipeTimeline({ steps, wakeTime }: RecipeTimelineProps): ReactN
   );
 }
 
-interface StepContentProps extends Pick<RecipeTimelineProps, 'wakeTime'> {
-  step: RecipeStep;
-  /** Sets the labels beside the icon, instead of below it. */
-  isInline: boolean;
-}
-
-function StepContent({ step, wakeTime, isInline }: StepContentProps): ReactNode {
+function StepContent({ step, wakeTime }: { step: RecipeStep; wakeTime: string | null }): ReactNode {
   const { triggerStage, role, text } = step;
-  const isWakeStep = triggerStage === 'wake_window';
-  const isSkipped = isWakeStep && wakeTime === null;
+  const isSkipped = triggerStage === 'wake_window' && wakeTime === null;
   const labels = { ...TRIGGER_LABELS, asleep_onset: 'Asleep', wake_window: wakeTime ?? 'Wake' };
-
-  const textProps = {
-    align: isInline ? 'left' : 'center',
-    maxFontSizeMultiplier: MAX_FONT_SCALE,
-  } as const;
   return (
-    <View style={[styles.step, isInline && styles.inlineStep]}>
+    <View style={styles.step}>
       <IconTile
         icon={getStepIcon(step)}
         color={isSkipped ? colors.tertiary : ROLE_ICONS[role].color}
-        size={isInline ? undefined : ICON_SIZE}
+        size={ICON_SIZE}
         isRound
       />
       <View style={styles.labels}>
         <Text
           variant="label"
+          align="center"
           color={isSkipped ? colors.secondary : TRIGGER_COLORS[triggerStage]}
-          {...textProps}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
           {labels[triggerStage]}
         </Text>
-        <Text variant="caption" {...textProps}>
+        <Text variant="caption" align="center" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {isSkipped ? 'Needs alarm' : text}
         </Text>
       </View>
@@ -108,8 +97,7 @@ function getConnectorColor({ role }: RecipeStep): string {
 const styles = StyleSheet.create({
   timeline: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
   step: { alignItems: 'center', gap: 7 },
-  inlineStep: { flexDirection: 'row', gap: spacing.sm },
-  labels: { flexShrink: 1, maxWidth: '100%', gap: 2 },
+  labels: { alignSelf: 'stretch', gap: 2 },
   // Spans from the center of this step's icon to the center of the next.
   connectorSlot: {
     position: 'absolute',

@@ -16,8 +16,8 @@ import { Text } from '../../ui/Text';
 import { colors, sizes, spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 
-/** A longer value, such as `06:30–07:00`, would reach the moon at full size. */
-const MAX_FULL_SIZE_LENGTH = 9;
+/** Without colons and spaces. A longer value, such as `06:30–07:00`, would reach the moon. */
+const MAX_FULL_SIZE_LENGTH = 7;
 
 export function WakeWindowBlock({ now }: { now: Timestamp }): ReactNode {
   const snoozeEndAt = useStore(useServices().alarmController.store, (state) => state.snoozeEndAt);
@@ -44,7 +44,7 @@ export function WakeWindowBlock({ now }: { now: Timestamp }): ReactNode {
         variant="displayLarge"
         numberOfLines={1}
         adjustsFontSizeToFit
-        style={value.length > MAX_FULL_SIZE_LENGTH && styles.longValue}
+        style={value.replace(/[: ]/g, '').length > MAX_FULL_SIZE_LENGTH && styles.longValue}
       >
         {value}
       </Text>

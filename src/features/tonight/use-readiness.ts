@@ -1,7 +1,6 @@
 import { useStore } from 'zustand';
 
 import { listActiveRecipes } from './recipe-steps';
-import { usePhoneBattery } from '../../state/use-phone-battery';
 import { listMappedDevices } from '../../domain/devices/device-roles';
 import type { AlarmReadiness, ReadinessInput } from '../../domain/readiness/readiness';
 import type { Timestamp } from '../../domain/time/timestamp';
@@ -10,6 +9,7 @@ import { useCurrentMinute } from '../../state/use-current-minute';
 import { useDeviceCatalog } from '../../state/use-device-catalog';
 import { useHealthAccess } from '../../state/use-health-access';
 import { useNextWakeWindow } from '../../state/use-next-wake-window';
+import { usePhoneBattery } from '../../state/use-phone-battery';
 import { useRecipes } from '../../state/use-recipes';
 import { useServices } from '../../state/use-services';
 import { useSettings } from '../../state/use-settings';
@@ -40,7 +40,14 @@ export function useReadiness(): ReadinessInput {
 }
 
 function useAlarmReadiness(now: Timestamp): AlarmReadiness | null {
-  const { alarm, delivery, isWatchConfirmed } = useStore(useServices().alarmController.store);
+  const { alarmController, watchLink } = useServices();
+  const { alarm, delivery, ...alarmStatus } = useStore(alarmController.store);
+  // The watch's last confirmation outlives the removal of its app.
+  const isWatchConfirmed = useStore(
+    watchLink.store,
+    ({ connection }) =>
+      alarmStatus.isWatchConfirmed && connection.isPaired && connection.isAppInstalled,
+  );
   const { nextWindow, isTonight } = useNextWakeWindow(now);
   if (!nextWindow || !isTonight) return null;
   return { wakeWindow: nextWindow, delivery, hapticOnly: alarm.hapticOnly, isWatchConfirmed };
