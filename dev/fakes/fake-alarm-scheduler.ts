@@ -125,6 +125,7 @@ export class FakeAlarmScheduler {
     if (this.permission !== 'granted') return err({ code: 'denied' });
     if (this.schedulingFault === 'error') return err({ code: 'failed' });
     this.plan = plan;
+    if (!plan.dismissal) this.responses = [];
     this.replaceAlarms(this.schedulingFault === 'ignored' ? [] : plan.current, idsToStop);
     this.events.emit('change');
     return ok();

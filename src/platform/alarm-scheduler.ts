@@ -20,7 +20,7 @@ export interface AlarmScheduler {
    */
   applyPlan(plan: SystemAlarmPlan, idsToStop: readonly string[]): PlatformResult;
   listAlarms(): PlatformResult<ScheduledSystemAlarm[]>;
-  /** The latest 20 responses that Swift recorded, oldest first. Reading removes none. */
+  /** The latest 20 responses that Swift recorded, oldest first, until the alarm is off. */
   listResponses(): PlatformResult<AlarmResponse[]>;
   /** Reports that an alarm changed its state or a response was recorded. */
   subscribe(listener: () => void): Unsubscribe;
