@@ -38,7 +38,7 @@ export interface AlarmControllerState extends AlarmStatus {
 interface AlarmControllerEvents {
   /** A ring has begun and is still unanswered. */
   ring: (ring: Ring) => void;
-  /** The alarm was stopped during the active night, possibly while JavaScript did not run. */
+  /** The first Stop after the latest Start. JavaScript may learn of it after that night's end. */
   stop: (event: { at: Timestamp }) => void;
 }
 
@@ -55,7 +55,8 @@ export class AlarmController {
   private readonly storage: AlarmStorage;
   private readonly reconciler: AlarmReconciler;
   private night: ActiveNight | null = null;
-  private stoppedNightId: string | null = null;
+  /** The latest Start, until `stop` has been emitted for it. */
+  private unstoppedStartAt: Timestamp | null = null;
   private emittedRing: Ring | null = null;
   private sunriseSec = 0;
 
@@ -113,6 +114,7 @@ export class AlarmController {
   /** Also resumes a night after a restart. */
   beginNight(night: ActiveNight): void {
     this.night = night;
+    this.unstoppedStartAt = night.startAt;
     this.publishState();
   }
 
@@ -186,9 +188,8 @@ export class AlarmController {
       this.emittedRing = occurrence.ring;
       this.events.emit('ring', occurrence.ring);
     }
-    if (!this.night || this.night.id === this.stoppedNightId) return;
-    if (stoppedAt !== null && stoppedAt > this.night.startAt) {
-      this.stoppedNightId = this.night.id;
+    if (stoppedAt !== null && stoppedAt > (this.unstoppedStartAt ?? Infinity)) {
+      this.unstoppedStartAt = null;
       this.events.emit('stop', { at: stoppedAt });
     }
   }

@@ -12,6 +12,7 @@ import {
   endTrackingPeriod,
   findActiveNight,
   insertTrackingPeriod,
+  listTrackingPeriods,
 } from '../../database/repositories/tracking-period-repository';
 import { type ActiveNight, getNightInterval, type NightEnd } from '../../domain/sleep/night';
 import {
@@ -94,6 +95,25 @@ export class NightRecorder {
         await rebuildNights(transaction, getNightInterval(night), this.dependencies);
       }
     });
+    this.events.emit('nightsChanged');
+    tasks.runInBackground('night_processing_failed', () => this.processNights());
+  }
+
+  /** Applies a tap that preceded an automatic end but reached the app after it. Ignores others. */
+  async replaceAutomaticEnd(end: NightEnd): Promise<void> {
+    const { clock, database, tasks } = this.dependencies;
+    const isReplaced = await database.write(async (transaction) => {
+      const periods = await listTrackingPeriods(transaction, { startAt: end.at, endAt: end.at });
+      const period = periods.find(({ endReason }) => endReason === 'automatic');
+      const night = period && (await findNight(transaction, period.nightId));
+      if (!night) return false;
+
+      await saveNight(transaction, applyNightEnd(night, end, clock.getTimeZone()));
+      await endTrackingPeriod(transaction, period.id, end);
+      await rebuildNights(transaction, getNightInterval(night), this.dependencies);
+      return true;
+    });
+    if (!isReplaced) return;
     this.events.emit('nightsChanged');
     tasks.runInBackground('night_processing_failed', () => this.processNights());
   }

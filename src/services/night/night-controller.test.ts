@@ -195,6 +195,30 @@ describe('from the watch', () => {
     expect(await listNights(app)).toMatchObject([{ endAt: parseTime('06:00') }]);
   });
 
+  it.each([
+    ['End night', 'lockPhone', (watchApp) => watchApp.endNight({ skipAlarm: false })],
+    ['Stop', 'lockPhone', (watchApp) => watchApp.stopAlarm()],
+    ['Stop', 'terminateApp', (watchApp) => watchApp.stopAlarm()],
+  ])('prefers %s to the automatic end when %s lasts past 14:00', async (_, fault, tapButton) => {
+    const app = await createAppDuringNight({ alarm: { hapticOnly: true } });
+    const { clock, health, watch } = app.phone;
+    health.addSamples(
+      [createSleepSample('core', '23:10', '02:30'), createSleepSample('core', '04:40', '06:50')],
+      parseTime('07:10'),
+    );
+    watch.app.openApp();
+    await app.phone[fault]();
+    await clock.advanceTo(parseTime('07:01'));
+    tapButton(watch.app);
+    await clock.advanceTo(parseTime('16:00'));
+
+    await app.openApp();
+
+    expect(await listNights(app)).toMatchObject([
+      { state: 'complete', endAt: parseTime('07:01'), asleepMin: 330 },
+    ]);
+  });
+
   it('ignores an End that was sent before this night started', async () => {
     const app = await createAppDuringNight();
     const command = { type: 'command', command: 'endNight', dismissedTargetAt: null };

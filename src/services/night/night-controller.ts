@@ -42,6 +42,8 @@ export class NightController {
     } else if (clock.now() < night.automaticEndAt) {
       await this.beginNight(night);
     } else {
+      // The alarm reports a Stop only for a night that it has seen.
+      alarmController.beginNight(night);
       const end: NightEnd = { reason: 'automatic', at: night.automaticEndAt };
       await tasks.runGuarded('night_end_failed', () => this.finishNight(night, end, false));
     }
@@ -74,11 +76,14 @@ export class NightController {
     }
   }
 
-  /** An end that JavaScript learns of late may belong to an earlier night, which is ignored. */
+  /** An end that JavaScript learns of late may belong to a night that is already over. */
   private endActiveNight(end: NightEnd, skipAlarm = false): Promise<void> {
     return this.mutex.runExclusive(async () => {
       const { night } = this.store.getState();
-      if (!night || end.at < night.startAt) return;
+      if (!night || end.at < night.startAt) {
+        await this.dependencies.nightRecorder.replaceAutomaticEnd(end);
+        return;
+      }
       const at = Math.min(end.at, night.automaticEndAt);
       await this.finishNight(night, { ...end, at }, skipAlarm);
     });
