@@ -94,6 +94,9 @@ export function planRestore(
     if (value === undefined || value === state[characteristic]) return [];
     return [{ offsetMs: 0, characteristic, value: clamp(value, range.min, range.max) }];
   });
+  // As in a ramp, a rising band moves its upper threshold first, so that the two never cross.
+  const [firstStep] = steps;
+  if (firstStep && firstStep.value > (state[firstStep.characteristic] ?? 0)) steps.reverse();
 
   const { power } = originalState;
   const mayTurnOn = power === 0 && steps.length > 0;

@@ -31,6 +31,14 @@ describe('the restore', () => {
     expect(scenario.getDeviceState('lamp').power).toBe(0);
   });
 
+  it('raises the cooling threshold before the heating threshold', async () => {
+    const scenario = await coolRoom({ devices: [AUTO_THERMOSTAT] });
+
+    await scenario.endNight();
+
+    expect(scenario.listValues('thermostat').slice(-2)).toEqual([24, 20]);
+  });
+
   it('turns off a fan that was off, with its stored speed', async () => {
     const scenario = await coolRoom({
       devices: [{ ...FAN, power: false }],
