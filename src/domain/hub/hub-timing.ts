@@ -1,4 +1,4 @@
-import type { HubTrigger } from './hub-scene';
+import { HUB_TRIGGERS, type HubTrigger, type PlannedScene } from './hub-scene';
 import type { StagePredictions } from './predict-stage-times';
 import type { WakeWindow } from '../alarm/alarm';
 import { HOUR_MS, MINUTE_MS } from '../time/duration';
@@ -58,9 +58,14 @@ export function postponeTriggers(
   return { ...timing, startTimes };
 }
 
-export function getNextPostponementAt(timing: HubTiming, now: Timestamp): Timestamp | null {
-  const deadlines = Object.values<Timestamp | undefined>(timing.startTimes)
-    .flatMap((startAt) => (startAt === undefined ? [] : [startAt - POSTPONE_LEAD_MS]))
+export function getNextPostponementAt(
+  timing: HubTiming,
+  scenes: readonly PlannedScene[],
+  now: Timestamp,
+): Timestamp | null {
+  const deadlines = HUB_TRIGGERS.filter((trigger) => scenes.some(({ group }) => group === trigger))
+    .flatMap((trigger) => timing.startTimes[trigger] ?? [])
+    .map((startAt) => startAt - POSTPONE_LEAD_MS)
     .filter((at) => at > now);
   return deadlines.length > 0 ? Math.min(...deadlines) : null;
 }

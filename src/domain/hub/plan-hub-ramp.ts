@@ -28,6 +28,18 @@ export function planHubRamp(task: DeviceTask, state: DeviceState | null): RampSt
   return assumesPowerOn ? [{ ...firstStep, characteristic: 'power', value: 1 }, ...steps] : steps;
 }
 
+/** What is left of a sunrise that the app began live. Starting it again would dim the lamp. */
+export function planRemainingSunrise(task: DeviceTask, state: DeviceState): RampStep[] {
+  const steps = planHubRamp(task, state);
+  const remainingSteps = steps.filter(
+    (step) =>
+      step === steps.at(-1) ||
+      (step.characteristic === 'brightness' && step.value > (state.brightness ?? 0)),
+  );
+  const skippedMs = remainingSteps[0]?.offsetMs ?? 0;
+  return remainingSteps.map((step) => ({ ...step, offsetMs: step.offsetMs - skippedMs }));
+}
+
 /** The writes that put a thermostat or fan into `state` in any order. */
 export function listStateSteps(device: DeviceTask['device'], state: DeviceState): RampStep[] {
   const characteristics = listActiveCharacteristics(device, state).filter(

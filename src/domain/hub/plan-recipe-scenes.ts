@@ -1,6 +1,6 @@
 import { HUB_TRIGGERS, type HubTrigger, type PlannedScene } from './hub-scene';
 import type { HubTiming } from './hub-timing';
-import { planHubRamp } from './plan-hub-ramp';
+import { planHubRamp, planRemainingSunrise } from './plan-hub-ramp';
 import type { DeviceCatalog, DeviceState, DeviceStates } from '../devices/device';
 import { getDeviceValue } from '../devices/device-state';
 import { applySteps, type RampStep } from '../devices/ramp';
@@ -48,7 +48,7 @@ export function planRecipeScenes(input: RecipeSceneInput): PlannedScene[] {
         .slice(index + 1)
         .find(({ tasks }) => tasks.some(({ device }) => device === task.device));
       // As in a live night, a later firing cancels the ramp.
-      const steps = planHubRamp(task, priorState).filter(
+      const steps = planSteps(task, priorState, input.progress).filter(
         (step) => run.startAt + step.offsetMs < (nextRun?.startAt ?? Infinity),
       );
       return steps.length > 0 ? [{ ...task, priorState, steps }] : [];
@@ -59,6 +59,17 @@ export function planRecipeScenes(input: RecipeSceneInput): PlannedScene[] {
       states[device.id] = applySteps(priorState ?? {}, steps);
     return scenes;
   });
+}
+
+function planSteps(
+  task: DeviceTask,
+  state: DeviceState | null,
+  { wakeDeviceIds }: NightProgress,
+): RampStep[] {
+  const hasSunriseBegun = task.device.role === 'light' && wakeDeviceIds.includes(task.device.id);
+  return hasSunriseBegun && state?.power === 1
+    ? planRemainingSunrise(task, state)
+    : planHubRamp(task, state);
 }
 
 function listTriggerRuns(input: RecipeSceneInput): TriggerRun[] {

@@ -66,7 +66,8 @@ export class HubScheduler {
     settings.store.subscribe(requestSync);
     deviceRegistry.stateTracker.events.on('externalChange', requestSync);
     deviceRegistry.store.subscribe((registry, previous) => {
-      if (hasRegistryChanged(registry, previous)) requestSync();
+      const wakeDeviceIds = automationState.getState().progress?.wakeDeviceIds ?? [];
+      if (hasRegistryChanged(registry, previous, wakeDeviceIds)) requestSync();
     });
     stageTracker.store.subscribe((_, previous) => {
       if (!previous.observation) requestSync();
@@ -98,8 +99,9 @@ export class HubScheduler {
     const status = await this.installScenes(home);
     this.publishState({ status });
 
-    const timing = automationState.getState().progress?.hubTiming;
-    this.postponeTimer.setDeadline(timing ? getNextPostponementAt(timing, startedAt) : null);
+    const { hubScenes, progress } = automationState.getState();
+    const timing = progress?.hubTiming ?? null;
+    this.postponeTimer.setDeadline(timing && getNextPostponementAt(timing, hubScenes, startedAt));
     const hasFailed = status === 'failed';
     if (hasFailed) this.installer.expireInventory();
     this.retryTimer.recordAttempt({ hasFailed });
@@ -160,10 +162,15 @@ export class HubScheduler {
   }
 }
 
-/** The steps of a live ramp change `states` too, but need no new plan. */
-function hasRegistryChanged(registry: DeviceRegistryState, previous: DeviceRegistryState): boolean {
+/** A live ramp's steps need no new plan, except a sunrise's, which the hub would continue. */
+function hasRegistryChanged(
+  registry: DeviceRegistryState,
+  previous: DeviceRegistryState,
+  wakeDeviceIds: readonly string[],
+): boolean {
   return (
     registry.states === previous.states ||
+    wakeDeviceIds.some((deviceId) => registry.states[deviceId] !== previous.states[deviceId]) ||
     Object.keys(registry.states).length !== Object.keys(previous.states).length
   );
 }

@@ -64,6 +64,14 @@ describe('a night with the hub schedule', () => {
     expect(scenario.phone.home.writes.filter(({ origin }) => origin === 'hub')).toEqual([]);
   });
 
+  it('finishes a sunrise that the lock stopped, without dimming the lamp first', async () => {
+    const scenario = await lockPhoneAt(parseTime('06:31:30'));
+
+    await scenario.advanceTo('07:00');
+
+    expect(scenario.listValues('lamp', 'hub')).toEqual([7, 10]);
+  });
+
   it('finishes a cooling ramp that the lock stopped, without warming the room first', async () => {
     const scenario = await lockPhoneAt(parseTime('22:28:30'));
 
