@@ -8,7 +8,7 @@ const DEPLOYMENT_TARGET = '26.1';
 const BACKGROUND_COLOR = '#070A14';
 
 interface Environment {
-  IOS_BUNDLE_ID: string;
+  APP_BUNDLE_ID: string;
   APPLE_TEAM_ID: string;
   EXPO_PUBLIC_ENTITLEMENT_SERVER_URL: string;
   EXPO_PUBLIC_ROLLBAR_TOKEN?: string;
@@ -16,7 +16,7 @@ interface Environment {
 
 const settingSchema = Joi.string().trim().empty('');
 const environmentSchema = Joi.object<Environment>({
-  IOS_BUNDLE_ID: settingSchema.pattern(/^[a-z0-9-]+(\.[a-z0-9-]+)+$/i, 'reverse DNS').required(),
+  APP_BUNDLE_ID: settingSchema.pattern(/^[a-z0-9-]+(\.[a-z0-9-]+)+$/i, 'reverse DNS').required(),
   APPLE_TEAM_ID: settingSchema.alphanum().uppercase().length(10).required(),
   EXPO_PUBLIC_ENTITLEMENT_SERVER_URL: settingSchema.uri({ scheme: 'https' }).required(),
   EXPO_PUBLIC_ROLLBAR_TOKEN: settingSchema,
@@ -67,7 +67,7 @@ const config: ExpoConfig = {
   backgroundColor: BACKGROUND_COLOR,
   icon: './assets/images/icon.png',
   ios: {
-    bundleIdentifier: environment.IOS_BUNDLE_ID,
+    bundleIdentifier: environment.APP_BUNDLE_ID,
     appleTeamId: environment.APPLE_TEAM_ID,
     deploymentTarget: DEPLOYMENT_TARGET,
     config: { usesNonExemptEncryption: false },
@@ -76,7 +76,7 @@ const config: ExpoConfig = {
       'com.apple.developer.healthkit.background-delivery': true,
       'com.apple.developer.homekit': true,
       'com.apple.developer.usernotifications.time-sensitive': true,
-      'com.apple.security.application-groups': [`group.${environment.IOS_BUNDLE_ID}`],
+      'com.apple.security.application-groups': [`group.${environment.APP_BUNDLE_ID}`],
     },
     infoPlist: { ...USAGE_DESCRIPTIONS, NSSupportsLiveActivities: true },
     privacyManifests: {
@@ -107,6 +107,7 @@ const config: ExpoConfig = {
       { iosBackgroundMode: true, disableFFmpeg: true, disableStaticExternalLibs: true },
     ],
     './plugins/with-app-target-sources',
+    './plugins/with-release-source-map',
     './plugins/with-storekit-configuration',
   ],
   extra: {

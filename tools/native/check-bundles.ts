@@ -14,7 +14,7 @@ interface Bundle {
   sourcePaths: string[];
 }
 
-/** Exports the Hermes bytecode of the entry in `projectDirectory`. */
+/** Exports the entry in `projectDirectory` as a Release build does: bytecode with a source map. */
 function exportBundle(projectDirectory: string): Bundle {
   const outputDirectory = createTemporaryDirectory();
   runExpo(

@@ -20,7 +20,7 @@ const PREBUILD_INPUTS = [
   'targets',
 ];
 const APP_TARGET_NAME = 'SleepHome';
-const { IOS_BUNDLE_ID, APPLE_TEAM_ID } = EXAMPLE_SETTINGS;
+const { APP_BUNDLE_ID, APPLE_TEAM_ID } = EXAMPLE_SETTINGS;
 const IOS_SETTINGS = { IPHONEOS_DEPLOYMENT_TARGET: '26.1' };
 const WATCHOS_SETTINGS = { SDKROOT: 'watchos', WATCHOS_DEPLOYMENT_TARGET: '26.0' };
 
@@ -30,7 +30,12 @@ interface ExpectedTarget extends Pick<XcodeTarget, 'name' | 'parentName'> {
 }
 
 const EXPECTED_TARGETS: readonly ExpectedTarget[] = [
-  { name: APP_TARGET_NAME, parentName: null, bundleIdSuffix: '', buildSettings: IOS_SETTINGS },
+  {
+    name: APP_TARGET_NAME,
+    parentName: null,
+    bundleIdSuffix: '',
+    buildSettings: { ...IOS_SETTINGS, SOURCEMAP_FILE: '$(DERIVED_FILE_DIR)/main.jsbundle.map' },
+  },
   {
     name: 'widget',
     parentName: APP_TARGET_NAME,
@@ -43,7 +48,7 @@ const EXPECTED_TARGETS: readonly ExpectedTarget[] = [
     bundleIdSuffix: '.watch',
     buildSettings: {
       ...WATCHOS_SETTINGS,
-      INFOPLIST_KEY_WKCompanionAppBundleIdentifier: IOS_BUNDLE_ID,
+      INFOPLIST_KEY_WKCompanionAppBundleIdentifier: APP_BUNDLE_ID,
     },
   },
   {
@@ -97,7 +102,7 @@ function findSettingViolations(target: XcodeTarget, expected: ExpectedTarget): s
   const expectedValues = {
     ...expected.buildSettings,
     parent: expected.parentName,
-    PRODUCT_BUNDLE_IDENTIFIER: IOS_BUNDLE_ID + expected.bundleIdSuffix,
+    PRODUCT_BUNDLE_IDENTIFIER: APP_BUNDLE_ID + expected.bundleIdSuffix,
     DEVELOPMENT_TEAM: APPLE_TEAM_ID,
   };
   return Object.entries(expectedValues)
@@ -122,7 +127,7 @@ function findCodeViolations(target: XcodeTarget, linkedModules: readonly LinkedM
   );
   return [
     ...missingDeclarations.map((declaration) => `no compiled file contains "${declaration}"`),
-    ...findCapabilityViolations(target, swiftSource, `group.${IOS_BUNDLE_ID}`),
+    ...findCapabilityViolations(target, swiftSource, `group.${APP_BUNDLE_ID}`),
   ];
 }
 

@@ -7,7 +7,7 @@ export const REPOSITORY_DIRECTORY = path.resolve(__dirname, '../..');
 
 /** The checks build with these values, so that they need no `.env` file. */
 export const EXAMPLE_SETTINGS = {
-  IOS_BUNDLE_ID: 'com.example.sleephome',
+  APP_BUNDLE_ID: 'com.example.sleephome',
   APPLE_TEAM_ID: 'ABCDE12345',
   EXPO_PUBLIC_ENTITLEMENT_SERVER_URL: 'https://example.com',
   EXPO_PUBLIC_ROLLBAR_TOKEN: '',
