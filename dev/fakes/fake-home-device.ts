@@ -14,6 +14,8 @@ export const DEFAULT_HOME_ID = 'home';
 export interface DeviceFields extends Omit<DeviceState, 'power'> {
   power?: boolean | number;
   reachable?: boolean;
+  /** A write takes effect at once and is acknowledged after this long. */
+  writeLatencyMs?: number;
 }
 
 /** The device has a level characteristic only if its value is given. */
@@ -25,8 +27,6 @@ export interface DeviceDefinition extends DeviceFields {
   homeId?: string;
   /** Applies to every characteristic except `power`. */
   range?: Partial<ValueRange>;
-  /** A write takes effect at once and is acknowledged after this long. */
-  writeLatencyMs?: number;
   /** The app's own write is reported back after this long. `null` never reports it. */
   echoDelayMs?: number | null;
   /** Whether a level write also turns the device on. Defaults to true, the worst case. */

@@ -83,6 +83,7 @@ export class FakeHome {
   changeDevice(deviceId: string, fields: DeviceFields): void {
     const device = this.getDevice(deviceId);
     const changes = convertToState(fields);
+    device.writeLatencyMs = fields.writeLatencyMs ?? device.writeLatencyMs;
     device.state = { ...device.state, ...changes };
     if (Object.keys(changes).length > 0) {
       this.reportEvent({ type: 'deviceChanged', deviceId, changes });

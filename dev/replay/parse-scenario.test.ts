@@ -21,6 +21,7 @@ it.each([
   ['goalMin', { goalMin: 100 }],
   ['goalMinutes', { goalMinutes: 480 }],
   ['alarm.targetTime', { alarm: { targetTime: '25:00' } }],
+  ['events[0].at', { events: [{ at: '2026-01-01T00:00:00Z', type: 'startNight' }] }],
   ['events[0].type', { events: [{ at: startAt, type: 'reboot' }] }],
   ['events[0].deviceId', { events: [{ at: startAt, type: 'changeDevice', changes: {} }] }],
   [

@@ -16,6 +16,7 @@ export function parseScenario(text: string): Result<Scenario, string> {
   return parseJson(text)
     .andThen(validateFields)
     .andThen(validateDuration)
+    .andThen(validateEventTimes)
     .andThen(validateDeviceIds);
 }
 
@@ -36,6 +37,11 @@ function validateDuration(scenario: Scenario): Result<Scenario, string> {
     return err(`endAt: must be at most ${MAX_DURATION_DAYS} days after startAt`);
   }
   return ok(scenario);
+}
+
+function validateEventTimes(scenario: Scenario): Result<Scenario, string> {
+  const index = scenario.events.findIndex(({ at }) => at < scenario.startAt);
+  return index === -1 ? ok(scenario) : err(`events[${index}].at: must not be before startAt`);
 }
 
 function validateDeviceIds(scenario: Scenario): Result<Scenario, string> {

@@ -18,6 +18,20 @@ it('reports the night and its debt', async () => {
   });
 });
 
+it('gives the same result on every run', async () => {
+  expect(await runScenario(SCENARIO)).toEqual(await runScenario(SCENARIO));
+});
+
+it('lets a device become too slow to respond', async () => {
+  const changes = { writeLatencyMs: 60_000 };
+  const event = { at: example.startAt, type: 'changeDevice', deviceId: 'lamp', changes };
+  const text = JSON.stringify({ ...example, events: [event, ...example.events] });
+
+  const { actionLog } = await runScenario(parseScenario(text).value);
+
+  expect(actionLog[0].result).toBe('unreachable');
+});
+
 it('reports every write of a ramp', async () => {
   expect((await runScenario(SCENARIO)).deviceWrites).toHaveLength(95);
 });

@@ -37,6 +37,7 @@ const deviceFields = {
   power: Joi.boolean().truthy(1).falsy(0),
   mode: Joi.valid(...THERMOSTAT_MODES),
   reachable: Joi.boolean(),
+  writeLatencyMs: Joi.number().min(0),
 };
 
 const deviceSchema = Joi.object({
@@ -49,7 +50,6 @@ const deviceSchema = Joi.object({
     max: Joi.number().when('min', { is: Joi.exist(), then: Joi.number().greater(Joi.ref('min')) }),
     step: Joi.number().positive(),
   },
-  writeLatencyMs: Joi.number().min(0),
 });
 
 export const sleepSampleSchema = Joi.object({

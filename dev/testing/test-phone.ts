@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 
 import { addDays, resolveLocalTime } from '../../src/domain/time/local-time';
@@ -38,6 +37,12 @@ export async function createTestPhone({
     timeZone: timeZoneId ? createTimeZone(timeZoneId) : TEST_TIME_ZONE,
     waitForMacrotask: () => setImmediate(),
     sqlConnection: await openSqlJsConnection(),
-    createId: randomUUID,
+    createId: createIdSequence(),
   });
+}
+
+/** Counts instead of drawing, so that a scenario always gives the same result. */
+function createIdSequence(): () => string {
+  let idCount = 0;
+  return () => `00000000-0000-4000-8000-${String(++idCount).padStart(12, '0')}`;
 }
