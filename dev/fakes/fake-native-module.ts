@@ -2,12 +2,12 @@ import { createNanoEvents } from 'nanoevents';
 
 import type { ModuleEvent, SleepHomeModule } from '../../modules/sleep-home/sleep-home-module';
 
-type FunctionName = Exclude<keyof SleepHomeModule, 'addListener'>;
+type FunctionName = keyof SleepHomeModule;
 
-/** The Swift module as an adapter sees it. A test sets each answer, since the adapters hold no state. */
+/** The Swift module as an adapter sees it. A test sets each answer. */
 export class FakeNativeModule {
   readonly events = createNanoEvents<Record<ModuleEvent, (payload: unknown) => void>>();
-  /** Each call as its function name followed by its arguments. */
+  /** Each asynchronous call, as its function name followed by its arguments. */
   readonly calls: unknown[][] = [];
   private readonly implementations = new Map<FunctionName, () => Promise<string>>();
 
@@ -26,14 +26,14 @@ export class FakeNativeModule {
   }
 
   connect(): SleepHomeModule {
-    const addListener: SleepHomeModule['addListener'] = (event, listener) => ({
-      remove: this.events.on(event, listener),
-    });
+    const synchronousMembers: Partial<SleepHomeModule> = {
+      addListener: (event, listener) => ({ remove: this.events.on(event, listener) }),
+      getTimeZoneId: () => 'GMT',
+      getUtcOffsetMin: () => 0,
+    };
     return new Proxy({} as SleepHomeModule, {
-      get: (_target, name: keyof SleepHomeModule) =>
-        name === 'addListener'
-          ? addListener
-          : (...values: unknown[]) => this.handleCall(name, values),
+      get: (_target, name: FunctionName) =>
+        synchronousMembers[name] ?? ((...values: unknown[]) => this.handleCall(name, values)),
     });
   }
 

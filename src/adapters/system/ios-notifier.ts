@@ -35,9 +35,11 @@ export function createIosNotifier(clock: Pick<Clock, 'now'>): Notifier {
     return captureErrors(async () => {
       // A request replaces the one with its identifier, so the group is never empty in between.
       const requests = createRequests(group, notifications, clock.now());
-      const scheduledIds = await Promise.all(requests.map(scheduleNotificationAsync));
+      const scheduledIds = await Promise.all(
+        requests.map((request) => scheduleNotificationAsync(request)),
+      );
       const obsoleteIds = (await listRequestIds(group)).filter((id) => !scheduledIds.includes(id));
-      await Promise.all(obsoleteIds.map(cancelScheduledNotificationAsync));
+      await Promise.all(obsoleteIds.map((id) => cancelScheduledNotificationAsync(id)));
     });
   };
 
