@@ -9,6 +9,7 @@ import { FakeHome } from './fake-home';
 import { FakeHomeHub } from './fake-home-hub';
 import { FakeNotifier } from './fake-notifier';
 import { FakePhoneSystem } from './fake-phone-system';
+import { FakeShortcuts } from './fake-shortcuts';
 import { FakeStorage } from './fake-storage';
 import { FakeWatch } from './fake-watch';
 import { FakeWidgetHost } from './fake-widget-host';
@@ -35,6 +36,7 @@ export class SimulatedPhone {
   readonly home: FakeHome;
   readonly hub: FakeHomeHub;
   readonly notifier: FakeNotifier;
+  readonly shortcuts: FakeShortcuts;
   readonly watch: FakeWatch;
   readonly errorReporter = new FakeErrorReporter();
   readonly fileSharer = new FakeFileSharer();
@@ -53,12 +55,19 @@ export class SimulatedPhone {
     this.home = new FakeHome(this.clock);
     this.hub = new FakeHomeHub(this.clock, this.home);
     this.notifier = new FakeNotifier(this.clock);
+    this.shortcuts = new FakeShortcuts(this.clock);
     this.watch = new FakeWatch(this.clock);
 
     this.watch.events.on('alarmDismissal', (targetAt, sentAt) =>
       this.alarms.dismissFromWatch(targetAt, sentAt),
     );
     this.watch.events.on('alarmSnooze', (sentAt) => this.alarms.snoozeFromWatch(sentAt));
+    this.health.events.on('samplesChange', (type) => {
+      if (type === 'sleep') this.runSleepObserver();
+    });
+    this.widgets.events.on('notification', (content) =>
+      this.notifier.deliverNotification('nightReady', content),
+    );
     this.audio.events.on('change', () => void this.suspendWhenIdle());
   }
 
@@ -82,6 +91,7 @@ export class SimulatedPhone {
       lifecycle: appProcess.createLifecycle(),
       notifier: this.notifier.connect(appProcess),
       phoneSystem: this.system.connect(appProcess),
+      shortcuts: this.shortcuts.connect(appProcess),
       sqlConnection: this.storage.connect(appProcess),
       watchSession: this.watch.connect(appProcess),
       widgetHost: this.widgets.connect(appProcess),
@@ -109,6 +119,12 @@ export class SimulatedPhone {
     this.clock.timeZone = timeZone;
     this.alarms.handleTimeZoneChange();
     this.notifier.handleTimeZoneChange();
+  }
+
+  /** The Swift health observer, which also runs while JavaScript does not. */
+  private runSleepObserver(): void {
+    if (this.appProcess?.isForeground() || !this.lock.isHealthDataReadable()) return;
+    this.widgets.handleSleepDelivery(this.health.findLatestSleepEndAt());
   }
 
   private async suspendWhenIdle(): Promise<void> {

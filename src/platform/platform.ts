@@ -10,6 +10,7 @@ import type { HomeClient } from './home-client';
 import type { HomeHub } from './home-hub';
 import type { Notifier } from './notifier';
 import type { PhoneSystem } from './phone-system';
+import type { Shortcuts } from './shortcuts';
 import type { SqlConnection } from './sql-connection';
 import type { WatchSession } from './watch-session';
 import type { WidgetHost } from './widget-host';
@@ -30,6 +31,7 @@ export interface Platform {
   lifecycle: AppLifecycle;
   notifier: Notifier;
   phoneSystem: PhoneSystem;
+  shortcuts: Shortcuts;
   sqlConnection: SqlConnection;
   watchSession: WatchSession;
   widgetHost: WidgetHost;

@@ -8,6 +8,7 @@ import { AwaySwitch } from './night/away-switch';
 import { NightController } from './night/night-controller';
 import type { NightServices } from './night/night-services';
 import { StageTracker } from './night/stage-tracker';
+import { StartNightShortcut } from './night/start-night-shortcut';
 import {
   type AutomationServices,
   createAutomationServices,
@@ -29,6 +30,7 @@ export interface Services extends NightServices, AutomationServices {
   nightController: NightController;
   personalModel: PersonalModelTrainer;
   reportGenerator: ReportGenerator;
+  startNightShortcut: StartNightShortcut;
   widgetPublisher: WidgetPublisher;
 }
 
@@ -66,6 +68,7 @@ export function createServices(context: ServiceContext): Services {
     nightController,
     personalModel,
     reportGenerator: new ReportGenerator({ ...context, historyImporter, nightRecorder }),
+    startNightShortcut: new StartNightShortcut({ ...context, nightController }),
     widgetPublisher: new WidgetPublisher(nightServices),
   };
 }

@@ -15,6 +15,7 @@ export async function startServices(services: Services): Promise<void> {
   publishNightState(services);
 
   await processMissedEvents(services);
+  services.startNightShortcut.start();
   services.widgetPublisher.start();
   services.bedtimeReminders.start();
 }

@@ -18,7 +18,7 @@ interface RouteGuards {
  * it. Returns the guards with which the stack closes them again.
  */
 export function useAutomaticNavigation(): RouteGuards {
-  const { nightController, alarmController, notifier } = useServices();
+  const { nightController, alarmController, notifier, startNightShortcut } = useServices();
   const navigation = useNavigationContainerRef();
   const { isOnboarded } = useSettings();
   const isNightActive = useStore(nightController.store, ({ night }) => night !== null);
@@ -46,6 +46,16 @@ export function useAutomaticNavigation(): RouteGuards {
         if (alarmController.store.getState().phase === 'idle') router.navigate(path);
       }),
     [notifier, alarmController],
+  );
+
+  useEffect(
+    () =>
+      startNightShortcut.events.on('requestDuringNight', () => {
+        if (alarmController.store.getState().phase !== 'idle') return;
+        navigation.dispatch(StackActions.popTo('(tabs)'));
+        router.navigate('/bedside');
+      }),
+    [startNightShortcut, alarmController, navigation],
   );
 
   return { isOnboarded, isNightActive, isAlarmActive };
