@@ -7,9 +7,7 @@ export async function startServices(services: Services): Promise<void> {
   await loadStoredState(services);
 
   routeNightEvents(services);
-  const requestTraining = (): void => services.personalModel.requestTraining();
-  services.nightRecorder.events.on('nightsChanged', requestTraining);
-  services.historyImporter.events.on('finished', requestTraining);
+  routeTrainingEvents(services);
 
   await services.nightController.start();
   publishNightState(services);
@@ -33,6 +31,15 @@ async function loadStoredState(services: Services): Promise<void> {
   await services.personalModel.start();
   await services.nightRecorder.start();
   services.awaySwitch.start();
+}
+
+function routeTrainingEvents(services: Services): void {
+  const { historyImporter, nightController, nightRecorder, personalModel } = services;
+  nightRecorder.events.on('nightsChanged', () => personalModel.handleNightsChanged());
+  historyImporter.events.on('finished', () => personalModel.requestTraining());
+  nightController.store.subscribe(({ night }) => {
+    if (night) personalModel.requestTraining();
+  });
 }
 
 /** These emit what happened while the app did not run, so the night must be resumed first. */

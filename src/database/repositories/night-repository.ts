@@ -9,10 +9,10 @@ import {
   gt,
   gte,
   inArray,
+  isNotNull,
   lt,
   lte,
   ne,
-  type SQL,
   sql,
 } from 'drizzle-orm';
 
@@ -27,33 +27,50 @@ import { splitIntoBatches } from '../split-into-batches';
 /** The last night of the previous page. */
 export type NightCursor = Pick<Night, 'startAt' | 'id'>;
 
+const MAX_DATE: LocalDate = '9999-12-31';
+
 const { hasStaleBiometrics, ...nightColumns } = getTableColumns(nightsTable);
 const { id, state, wakeDate, startAt, endAt } = nightColumns;
 const isComplete = eq(state, 'complete');
+const isInInterval = and(
+  gte(endAt, sql.placeholder('startAt')),
+  lte(startAt, sql.placeholder('endAt')),
+);
 
 function selectNights(transaction: Transaction) {
   return transaction.select(nightColumns).from(nightsTable);
 }
 
-function matchInterval(interval: Interval): SQL | undefined {
-  return and(gte(endAt, interval.startAt), lte(startAt, interval.endAt));
-}
+const getNightQuery = prepareQuery((transaction) =>
+  selectNights(transaction).where(eq(id, sql.placeholder('nightId'))),
+);
 
 export async function findNight(transaction: Transaction, nightId: string): Promise<Night | null> {
-  return (await selectNights(transaction).where(eq(id, nightId)).get()) ?? null;
+  return (await getNightQuery(transaction).get({ nightId })) ?? null;
 }
+
+const getCompleteBeforeQuery = prepareQuery((transaction) =>
+  selectNights(transaction)
+    .where(and(isComplete, lt(wakeDate, sql.placeholder('beforeDate'))))
+    .orderBy(desc(wakeDate))
+    .limit(sql.placeholder('limit')),
+);
 
 /** Newest first. With `beforeDate`, only nights with an earlier wake date. */
 export function listLatestCompleteNights(
   transaction: Transaction,
   limit: number,
-  beforeDate?: LocalDate,
+  beforeDate = MAX_DATE,
 ): Promise<Night[]> {
-  return selectNights(transaction)
-    .where(and(isComplete, beforeDate === undefined ? undefined : lt(wakeDate, beforeDate)))
-    .orderBy(desc(wakeDate))
-    .limit(limit);
+  return getCompleteBeforeQuery(transaction).all({ beforeDate, limit });
 }
+
+const getCompleteAfterQuery = prepareQuery((transaction) =>
+  selectNights(transaction)
+    .where(and(isComplete, gt(wakeDate, sql.placeholder('afterDate'))))
+    .orderBy(asc(wakeDate))
+    .limit(sql.placeholder('limit')),
+);
 
 /** Oldest first. */
 export function listCompleteNightsAfter(
@@ -61,11 +78,16 @@ export function listCompleteNightsAfter(
   afterDate: LocalDate,
   limit: number,
 ): Promise<Night[]> {
-  return selectNights(transaction)
-    .where(and(isComplete, gt(wakeDate, afterDate)))
-    .orderBy(asc(wakeDate))
-    .limit(limit);
+  return getCompleteAfterQuery(transaction).all({ afterDate, limit });
 }
+
+const getCompleteBetweenQuery = prepareQuery((transaction) =>
+  selectNights(transaction)
+    .where(
+      and(isComplete, between(wakeDate, sql.placeholder('firstDate'), sql.placeholder('lastDate'))),
+    )
+    .orderBy(asc(wakeDate)),
+);
 
 /** Oldest first. Both wake dates are included. */
 export function listCompleteNightsBetween(
@@ -73,9 +95,21 @@ export function listCompleteNightsBetween(
   firstDate: LocalDate,
   lastDate: LocalDate,
 ): Promise<Night[]> {
+  return getCompleteBetweenQuery(transaction).all({ firstDate, lastDate });
+}
+
+/** Newest first: the complete nights with heart rate and at least `minStagedMin` of staged sleep. */
+export function listLatestStagedNights(
+  transaction: Transaction,
+  limit: number,
+  minStagedMin: number,
+): Promise<Night[]> {
+  const { avgHr, coreMin, deepMin, remMin } = nightColumns;
+  const stagedMin = sql`${deepMin} + ${coreMin} + ${remMin}`;
   return selectNights(transaction)
-    .where(and(isComplete, between(wakeDate, firstDate, lastDate)))
-    .orderBy(asc(wakeDate));
+    .where(and(isComplete, isNotNull(avgHr), gte(stagedMin, minStagedMin)))
+    .orderBy(desc(wakeDate))
+    .limit(limit);
 }
 
 export async function countCompleteNights(
@@ -105,20 +139,16 @@ export function listEndedNights(
     .limit(limit);
 }
 
+const getIntervalQuery = prepareQuery((transaction) =>
+  selectNights(transaction).where(isInInterval).orderBy(asc(endAt)),
+);
+
 /** Ended nights that overlap or touch `interval`. */
 export function listNightsInInterval(
   transaction: Transaction,
   interval: Interval,
 ): Promise<Night[]> {
-  return selectNights(transaction).where(matchInterval(interval)).orderBy(asc(endAt));
-}
-
-export async function listNightIdsInInterval(
-  transaction: Transaction,
-  interval: Interval,
-): Promise<string[]> {
-  const rows = await transaction.select({ id }).from(nightsTable).where(matchInterval(interval));
-  return rows.map((row) => row.id);
+  return getIntervalQuery(transaction).all({ ...interval });
 }
 
 const getProcessingNightsQuery = prepareQuery((transaction) =>
@@ -129,16 +159,20 @@ export function listProcessingNights(transaction: Transaction): Promise<NightBou
   return getProcessingNightsQuery(transaction).all();
 }
 
+const getStaleBiometricsQuery = prepareQuery((transaction) =>
+  // SQLite matches a partial index against a literal, not against a bound parameter.
+  selectNights(transaction)
+    .where(sql`${hasStaleBiometrics} = 1`)
+    .orderBy(asc(startAt))
+    .limit(sql.placeholder('limit')),
+);
+
 /** Oldest first. */
 export function listNightsWithStaleBiometrics(
   transaction: Transaction,
   limit: number,
 ): Promise<Night[]> {
-  // SQLite matches a partial index against a literal, not against a bound parameter.
-  return selectNights(transaction)
-    .where(sql`${hasStaleBiometrics} = 1`)
-    .orderBy(asc(startAt))
-    .limit(limit);
+  return getStaleBiometricsQuery(transaction).all({ limit });
 }
 
 export async function markBiometricsStale(

@@ -3,7 +3,7 @@ import type { Transaction } from '../../database/database';
 import { listNightIdsOfBiometrics } from '../../database/repositories/biometric-repository';
 import { saveHealthAnchor } from '../../database/repositories/health-sync-repository';
 import {
-  listNightIdsInInterval,
+  listNightsInInterval,
   listProcessingNights,
   markBiometricsStale,
   updateNight,
@@ -58,10 +58,10 @@ export async function storeBiometricChanges(
   type: BiometricType,
   { samples, deletedIds, anchor }: PendingChanges,
 ): Promise<void> {
-  const nightIds =
-    samples.length > 0 ? await listNightIdsInInterval(transaction, getSpan(samples)) : [];
+  const nights =
+    samples.length > 0 ? await listNightsInInterval(transaction, getSpan(samples)) : [];
   await markBiometricsStale(transaction, [
-    ...nightIds,
+    ...nights.map(({ id }) => id),
     ...(await listNightIdsOfBiometrics(transaction, deletedIds)),
   ]);
   if (anchor !== null) await saveHealthAnchor(transaction, type, anchor);

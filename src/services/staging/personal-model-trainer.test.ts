@@ -88,6 +88,19 @@ describe('PersonalModelTrainer', () => {
     expect(await readModelState(app)).toBe(state);
   });
 
+  it('waits for Start night before it trains on a late sample', async () => {
+    const app = await createAppWithHistory(7);
+    const { model } = await readModelState(app);
+    const at = (await readLatestNight(app)).endAt - HOUR_MS - 1;
+    app.phone.health.addSamples([{ type: 'heartRate', value: 150, startAt: at, endAt: at }]);
+    const modelBeforeStart = (await readModelState(app)).model;
+
+    await app.services.nightController.startNight();
+
+    expect(modelBeforeStart).toBe(model);
+    expect((await readModelState(app)).model).not.toBe(model);
+  });
+
   it('has the stored model as soon as the app has launched', async () => {
     const app = await createAppWithHistory(7);
     const state = await readModelState(app);

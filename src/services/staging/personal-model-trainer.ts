@@ -1,8 +1,9 @@
+import { dequal } from 'dequal';
 import { createStore } from 'zustand/vanilla';
 
 import type { Transaction } from '../../database/database';
 import { listBiometrics } from '../../database/repositories/biometric-repository';
-import { listLatestCompleteNights } from '../../database/repositories/night-repository';
+import { listLatestStagedNights } from '../../database/repositories/night-repository';
 import {
   findTrainingResult,
   saveTrainingResult,
@@ -12,18 +13,16 @@ import { listStageSegments } from '../../database/repositories/stage-repository'
 import type { Night } from '../../domain/sleep/night';
 import {
   createNightExamples,
+  MIN_TRAINING_NIGHT_MIN,
   trainPersonalModel,
   type RecordedNight,
 } from '../../domain/staging/personal-model';
 import { runInSlices } from '../../domain/staging/sliced-computation';
 import type { StageModel } from '../../domain/staging/stage-model';
 import type { TrainingExample } from '../../domain/staging/training-examples';
-import { createFingerprint, selectTrainingNights } from '../../domain/staging/training-nights';
+import { createFingerprint, MAX_TRAINING_NIGHT_COUNT } from '../../domain/staging/training-nights';
 import { createCoalescedTask } from '../coalesced-task';
 import type { ServiceContext } from '../service-context';
-
-/** Nights without the watch are skipped, so the search covers more nights than are trained on. */
-const SEARCHED_NIGHT_COUNT = 180;
 
 interface PersonalModelState {
   /** `null` while the shipped model applies. */
@@ -44,6 +43,7 @@ export class PersonalModelTrainer {
     isTraining: false,
   }));
   private fingerprint = createFingerprint([]);
+  private nightIds: string[] = [];
   private readonly runRefresh = createCoalescedTask(() => this.refreshModel());
 
   constructor(
@@ -62,13 +62,27 @@ export class PersonalModelTrainer {
     this.dependencies.tasks.runInBackground('model_training_failed', this.runRefresh);
   }
 
+  /**
+   * Trains if a night was added or deleted. Each late sample recomputes its night, so such changes
+   * wait for the next `requestTraining`.
+   */
+  handleNightsChanged(): void {
+    this.dependencies.tasks.runInBackground('model_training_failed', async () => {
+      const nightIds = (await this.loadTrainingNights()).map(({ id }) => id);
+      if (!dequal(nightIds, this.nightIds)) await this.runRefresh();
+    });
+  }
+
+  private loadTrainingNights(): Promise<Night[]> {
+    return this.dependencies.database.read((transaction) =>
+      listLatestStagedNights(transaction, MAX_TRAINING_NIGHT_COUNT, MIN_TRAINING_NIGHT_MIN),
+    );
+  }
+
   private async refreshModel(): Promise<void> {
     const { database } = this.dependencies;
-    const nights = selectTrainingNights(
-      await database.read((transaction) =>
-        listLatestCompleteNights(transaction, SEARCHED_NIGHT_COUNT),
-      ),
-    );
+    const nights = await this.loadTrainingNights();
+    this.nightIds = nights.map(({ id }) => id);
     const fingerprint = createFingerprint(nights);
     if (fingerprint === this.fingerprint) return;
 
