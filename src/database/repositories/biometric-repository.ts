@@ -3,7 +3,9 @@ import { and, asc, eq, inArray } from 'drizzle-orm';
 import type { NightBiometric } from '../../domain/sleep/biometrics';
 import type { BiometricReading, BiometricType } from '../../domain/sleep/health-samples';
 import type { Transaction } from '../database';
+import { prepareQuery } from '../prepare-query';
 import { biometricSamplesTable } from '../schema/nights';
+import { selectJsonRows } from '../select-json-rows';
 import { splitIntoBatches } from '../split-into-batches';
 
 export function listBiometrics(
@@ -19,17 +21,18 @@ export function listBiometrics(
     .orderBy(asc(at));
 }
 
+const getBiometricsInsert = prepareQuery((transaction) =>
+  transaction.insert(biometricSamplesTable).select(selectJsonRows(biometricSamplesTable)),
+);
+
 export async function replaceBiometrics(
   transaction: Transaction,
   nightId: string,
   biometrics: readonly NightBiometric[],
 ): Promise<void> {
   await transaction.delete(biometricSamplesTable).where(eq(biometricSamplesTable.nightId, nightId));
-  for (const batch of splitIntoBatches(biometrics)) {
-    await transaction
-      .insert(biometricSamplesTable)
-      .values(batch.map((biometric) => ({ ...biometric, nightId })));
-  }
+  const rowsJson = JSON.stringify(biometrics.map((biometric) => ({ ...biometric, nightId })));
+  await getBiometricsInsert(transaction).run({ rowsJson });
 }
 
 export async function listNightIdsOfBiometrics(

@@ -1,5 +1,8 @@
+import { sql } from 'drizzle-orm';
+
 import type { StageObservation } from '../../domain/sleep/live-stage';
 import type { Transaction } from '../database';
+import { prepareQuery } from '../prepare-query';
 import { healthObservationTable } from '../schema/health-observation';
 import { SINGLE_ROW_ID } from '../schema/single-row';
 
@@ -12,15 +15,30 @@ export async function findHealthObservation(
   return { source: 'health', stage, observedAt, stageStartAt };
 }
 
+const getObservationUpsert = prepareQuery((transaction) =>
+  transaction
+    .insert(healthObservationTable)
+    .values({
+      id: SINGLE_ROW_ID,
+      stage: sql.placeholder('stage'),
+      observedAt: sql.placeholder('observedAt'),
+      stageStartAt: sql.placeholder('stageStartAt'),
+    })
+    .onConflictDoUpdate({
+      target: healthObservationTable.id,
+      set: {
+        stage: sql`excluded.stage`,
+        observedAt: sql`excluded.observed_at`,
+        stageStartAt: sql`excluded.stage_start_at`,
+      },
+    }),
+);
+
 export async function saveHealthObservation(
   transaction: Transaction,
-  { stage, observedAt, stageStartAt }: StageObservation,
+  observation: StageObservation,
 ): Promise<void> {
-  const values = { stage, observedAt, stageStartAt };
-  await transaction
-    .insert(healthObservationTable)
-    .values({ id: SINGLE_ROW_ID, ...values })
-    .onConflictDoUpdate({ target: healthObservationTable.id, set: values });
+  await getObservationUpsert(transaction).run({ ...observation });
 }
 
 export async function deleteHealthObservation(transaction: Transaction): Promise<void> {

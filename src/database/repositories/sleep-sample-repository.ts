@@ -7,6 +7,7 @@ import type { Transaction } from '../database';
 import { prepareQuery } from '../prepare-query';
 import { sleepSamplesTable } from '../schema/health';
 import { deletedIntervalsTable } from '../schema/nights';
+import { selectJsonRows } from '../select-json-rows';
 import { splitIntoBatches } from '../split-into-batches';
 
 const { id, stage, source, startAt, endAt } = sleepSamplesTable;
@@ -22,17 +23,29 @@ export async function listSleepSamples(
   return rows.map((row) => ({ ...row, type: 'sleep' }));
 }
 
+const getStoredIdsQuery = prepareQuery((transaction) =>
+  transaction
+    .select({ id })
+    .from(sleepSamplesTable)
+    .where(sql`${id} in (select value from json_each(${sql.placeholder('idsJson')}))`),
+);
+
 export async function filterUnstoredSamples(
   transaction: Transaction,
   samples: readonly SleepSample[],
 ): Promise<SleepSample[]> {
-  const storedIds = new Set<string>();
-  for (const ids of splitIntoBatches(samples.map((sample) => sample.id))) {
-    const rows = await transaction.select({ id }).from(sleepSamplesTable).where(inArray(id, ids));
-    for (const row of rows) storedIds.add(row.id);
-  }
+  const idsJson = JSON.stringify(samples.map((sample) => sample.id));
+  const rows = await getStoredIdsQuery(transaction).all({ idsJson });
+  const storedIds = new Set(rows.map((row) => row.id));
   return samples.filter((sample) => !storedIds.has(sample.id));
 }
+
+const getSamplesInsert = prepareQuery((transaction) =>
+  transaction
+    .insert(sleepSamplesTable)
+    .select(selectJsonRows(sleepSamplesTable))
+    .onConflictDoNothing(),
+);
 
 /** Skips samples that are stored already, and those of a deleted night. */
 export async function insertSleepSamples(
@@ -45,7 +58,7 @@ export async function insertSleepSamples(
     (sample) => !deletedIntervals.some((interval) => containsInterval(interval, sample)),
   );
   for (const batch of splitIntoBatches(keptSamples)) {
-    await transaction.insert(sleepSamplesTable).values(batch).onConflictDoNothing();
+    await getSamplesInsert(transaction).run({ rowsJson: JSON.stringify(batch) });
   }
 }
 

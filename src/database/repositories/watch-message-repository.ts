@@ -1,9 +1,11 @@
-import { isNotNull, lt, sql } from 'drizzle-orm';
+import { isNotNull, lt } from 'drizzle-orm';
 
 import type { Timestamp } from '../../domain/time/timestamp';
 import type { ReceivedWatchMessage, WatchMessage } from '../../domain/watch/watch-message';
 import type { Transaction } from '../database';
+import { prepareQuery } from '../prepare-query';
 import { watchMessagesTable } from '../schema/watch';
+import { selectJsonRows } from '../select-json-rows';
 
 /** Returns the stored messages other than `signals`, in the order in which they were sent. */
 export async function listWatchMessages(transaction: Transaction): Promise<WatchMessage[]> {
@@ -15,20 +17,23 @@ export async function listWatchMessages(transaction: Transaction): Promise<Watch
   return rows.flatMap(({ content }) => content ?? []);
 }
 
+const getMessagesInsert = prepareQuery((transaction) =>
+  transaction
+    .insert(watchMessagesTable)
+    .select(selectJsonRows(watchMessagesTable))
+    .onConflictDoNothing(),
+);
+
 /** A copy of a stored message changes nothing. */
 export async function insertWatchMessages(
   transaction: Transaction,
   receivedMessages: readonly ReceivedWatchMessage[],
 ): Promise<void> {
   const rows = receivedMessages.map(({ message, receivedAt }) => {
-    const content = message.type === 'signals' ? null : message;
-    return [message.id, message.type, message.sentAt, receivedAt, content];
+    const { id, type, sentAt } = message;
+    return { id, type, sentAt, receivedAt, content: type === 'signals' ? null : message };
   });
-  // One JSON parameter, as in `insertWatchSignals`.
-  await transaction.run(sql`insert into "watch_messages" (id, type, sent_at, received_at, content)
-    select value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4
-    from json_each(${JSON.stringify(rows)})
-    where true on conflict do nothing`);
+  await getMessagesInsert(transaction).run({ rowsJson: JSON.stringify(rows) });
 }
 
 export async function deleteWatchMessagesBefore(

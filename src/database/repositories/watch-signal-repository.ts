@@ -1,11 +1,13 @@
-import { and, gte, lt, sql } from 'drizzle-orm';
+import { and, gte, lt } from 'drizzle-orm';
 
 import type { Interval, Timestamp } from '../../domain/time/timestamp';
 import type { WatchSignals } from '../../domain/watch/watch-message';
 import type { Transaction } from '../database';
+import { prepareQuery } from '../prepare-query';
 import { watchSignalsTable } from '../schema/watch';
+import { selectJsonRows } from '../select-json-rows';
 
-type SignalRow = [at: Timestamp, type: keyof WatchSignals, value: number];
+type SignalRow = typeof watchSignalsTable.$inferSelect;
 
 /** Returns the readings in `interval`, in time order. */
 export async function listWatchSignals(
@@ -16,8 +18,16 @@ export async function listWatchSignals(
     .select()
     .from(watchSignalsTable)
     .where(and(gte(watchSignalsTable.at, startAt), lt(watchSignalsTable.at, endAt)));
-  return convertToSignals(rows.map(({ at, type, value }) => [at, type, value]));
+  return convertToSignals(rows);
 }
+
+const getSignalsInsert = prepareQuery((transaction) =>
+  transaction
+    .insert(watchSignalsTable)
+    .select(selectJsonRows(watchSignalsTable))
+    .onConflictDoNothing()
+    .returning(),
+);
 
 /** Returns the readings that were not stored before, in time order. */
 export async function insertWatchSignals(
@@ -25,13 +35,8 @@ export async function insertWatchSignals(
   deliveries: readonly WatchSignals[],
 ): Promise<WatchSignals> {
   if (deliveries.length === 0) return convertToSignals([]);
-  // This runs every 30 s. Drizzle's builder is slow per value, so the rows are one JSON parameter.
-  const insert = sql`insert into "watch_signals" (at, type, value)
-    select value ->> 0, value ->> 1, value ->> 2
-    from json_each(${JSON.stringify(deliveries.flatMap(convertToRows))})
-    where true on conflict do nothing
-    returning at, type, value`;
-  return convertToSignals(await transaction.values<SignalRow>(insert));
+  const rowsJson = JSON.stringify(deliveries.flatMap(convertToRows));
+  return convertToSignals(await getSignalsInsert(transaction).all({ rowsJson }));
 }
 
 export async function deleteWatchSignalsBefore(
@@ -43,14 +48,14 @@ export async function deleteWatchSignalsBefore(
 
 function convertToRows({ heartRate, motion }: WatchSignals): SignalRow[] {
   return [
-    ...heartRate.map(({ at, bpm }): SignalRow => [at, 'heartRate', bpm]),
-    ...motion.map(({ at, motionPeakG }): SignalRow => [at, 'motion', motionPeakG]),
+    ...heartRate.map(({ at, bpm }): SignalRow => ({ at, type: 'heartRate', value: bpm })),
+    ...motion.map(({ at, motionPeakG }): SignalRow => ({ at, type: 'motion', value: motionPeakG })),
   ];
 }
 
 function convertToSignals(rows: SignalRow[]): WatchSignals {
   const signals: WatchSignals = { heartRate: [], motion: [] };
-  for (const [at, type, value] of rows.sort(([firstAt], [secondAt]) => firstAt - secondAt)) {
+  for (const { at, type, value } of rows.sort((first, second) => first.at - second.at)) {
     if (type === 'heartRate') signals.heartRate.push({ at, bpm: value });
     else signals.motion.push({ at, motionPeakG: value });
   }

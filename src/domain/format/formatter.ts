@@ -43,6 +43,9 @@ const REFERENCE_SUNDAY: LocalDate = '2023-01-01';
 const CLOCK_DIGITS_PATTERN = /\d+\D+\d+/;
 const MINUS_SIGN = '\u2212';
 
+/** Constructing an `Intl` format costs far more than using it. */
+const dateTimeFormats = new Map<string, Intl.DateTimeFormat>();
+
 export interface FormatterOptions {
   locale: Locale;
   timeZone: TimeZone;
@@ -54,9 +57,6 @@ export interface FormatterOptions {
  * zone's offset; pass a night's stored offset so that travel does not relabel it.
  */
 export class Formatter {
-  // Constructing an `Intl` format costs far more than using it.
-  private readonly dateTimeFormats = new Map<DateTimeStyle, Intl.DateTimeFormat>();
-
   constructor(readonly options: FormatterOptions) {}
 
   /** `6:41 AM`, or `06:41` on a 24-hour clock. */
@@ -176,14 +176,15 @@ export class Formatter {
   /** Formats in UTC on a shifted instant, because Hermes rejects valid zone names. */
   private formatDateTime(wallClockMs: number, style: DateTimeStyle): string {
     const { languageTag, uses24HourClock } = this.options.locale;
+    const cacheKey = [languageTag, uses24HourClock, style].join();
     const format =
-      this.dateTimeFormats.get(style) ??
+      dateTimeFormats.get(cacheKey) ??
       new Intl.DateTimeFormat(languageTag, {
         ...DATE_TIME_STYLES[style],
         hourCycle: uses24HourClock ? 'h23' : 'h12',
         timeZone: 'UTC',
       });
-    this.dateTimeFormats.set(style, format);
+    dateTimeFormats.set(cacheKey, format);
     // ICU versions differ in the space character before AM and PM.
     return format.format(wallClockMs).replace(/\s/g, ' ');
   }

@@ -13,6 +13,7 @@ import {
 } from '../../domain/sleep/biometrics';
 import { BIOMETRIC_TYPES } from '../../domain/sleep/health-samples';
 import { getSessionSpan, hasNightChanged, type Night } from '../../domain/sleep/night';
+import type { LocalDate } from '../../domain/time/local-time';
 import type { HealthStore } from '../../platform/health-store';
 import type { PlatformResult } from '../../platform/platform-result';
 import { rescoreNights } from '../history/rescore-nights';
@@ -36,8 +37,8 @@ export async function refreshBiometricsBatch({
     if (result.isErr()) return err(result.error);
     biometricsByNight.set(night, result.value);
   }
-  const wakeDates = nights.map(({ wakeDate }) => wakeDate);
   await database.write(async (transaction) => {
+    const changedDates: LocalDate[] = [];
     for (const [{ id, sessionStartAt, sessionEndAt }, biometrics] of biometricsByNight) {
       // The sleeper may have deleted or extended the night during the queries.
       const night = await findNight(transaction, id);
@@ -45,8 +46,9 @@ export async function refreshBiometricsBatch({
       await replaceBiometrics(transaction, id, biometrics);
       const averages = calculateBiometricAverages(biometrics);
       await updateNight(transaction, id, { ...averages, hasStaleBiometrics: false });
+      if (hasNightChanged(night, averages)) changedDates.push(night.wakeDate);
     }
-    await rescoreNights(transaction, wakeDates);
+    await rescoreNights(transaction, changedDates);
   });
   return ok(nights.length);
 }

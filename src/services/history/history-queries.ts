@@ -27,6 +27,8 @@ import { countAwakenings } from '../../domain/sleep/timeline';
 import { addDays, type LocalDate } from '../../domain/time/local-time';
 
 const NIGHT_PAGE_SIZE = 30;
+/** Reaches past the naps and accidental Starts that followed the last night. */
+const LAST_NIGHT_SEARCH_COUNT = 10;
 const WRIST_TEMPERATURE_DAY_COUNT = 14;
 
 export interface NightPage {
@@ -61,7 +63,7 @@ export async function readNightPage(
 }
 
 export async function readLastNight(transaction: Transaction): Promise<Night | null> {
-  return selectLastNight(await listEndedNights(transaction, NIGHT_PAGE_SIZE));
+  return selectLastNight(await listEndedNights(transaction, LAST_NIGHT_SEARCH_COUNT));
 }
 
 export async function readScoreTrend(
