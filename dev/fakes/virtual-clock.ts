@@ -25,7 +25,7 @@ export class VirtualClock {
   private currentAt: Timestamp;
   /** Sorted by `at`, and by creation among equal times. */
   private timers: Timer[] = [];
-  private pendingOperationCount = 0;
+  private readonly pendingOperations = new Set<Promise<unknown>>();
   private readonly mutex = new Mutex();
 
   constructor(private readonly options: VirtualClockOptions) {
@@ -68,17 +68,19 @@ export class VirtualClock {
 
   /** Resolves when everything that needs no virtual time has finished. */
   async waitForIdle(): Promise<void> {
-    do await this.options.waitForMacrotask();
-    while (this.pendingOperationCount > 0);
+    do {
+      await Promise.allSettled(this.pendingOperations);
+      await this.options.waitForMacrotask();
+    } while (this.pendingOperations.size > 0);
   }
 
   /** Holds virtual time still during an operation that takes real time, such as a query. */
   async trackOperation<T>(operation: Promise<T>): Promise<T> {
-    this.pendingOperationCount += 1;
+    this.pendingOperations.add(operation);
     try {
       return await operation;
     } finally {
-      this.pendingOperationCount -= 1;
+      this.pendingOperations.delete(operation);
     }
   }
 
