@@ -6,7 +6,7 @@ import type { Locale } from '../../src/domain/settings/locale';
 import type { PhoneBattery, PhoneSystem } from '../../src/platform/phone-system';
 import type { PlatformResult } from '../../src/platform/platform-result';
 
-const SETTINGS_URL = 'app-settings:';
+export const SETTINGS_URL = 'app-settings:';
 
 export class FakePhoneSystem {
   readonly events = createNanoEvents<{

@@ -1,12 +1,14 @@
 import { type HistoryOptions, planHistory } from './generate-history';
 import { type GeneratedNight, generateNight } from './generate-night';
+import { insertRows } from './insert-rows';
 import type { Transaction } from '../../src/database/database';
-import { replaceBiometrics } from '../../src/database/repositories/biometric-repository';
 import { listNightsInInterval } from '../../src/database/repositories/night-repository';
 import { insertSleepSamples } from '../../src/database/repositories/sleep-sample-repository';
-import { replaceStageSegments } from '../../src/database/repositories/stage-repository';
-import { nightsTable } from '../../src/database/schema/nights';
-import { splitIntoBatches } from '../../src/database/split-into-batches';
+import {
+  biometricSamplesTable,
+  nightsTable,
+  stageSegmentsTable,
+} from '../../src/database/schema/nights';
 import { calculateBaselines } from '../../src/domain/scoring/baselines';
 import { calculateSleepScore } from '../../src/domain/scoring/sleep-score';
 import {
@@ -66,11 +68,11 @@ export async function storeGeneratedNights(
     nights.push(Object.assign(night, calculateSleepScore(night, calculateBaselines(nights))));
   }
   await database.write(async (transaction) => {
-    for (const batch of splitIntoBatches(nights))
-      await transaction.insert(nightsTable).values(batch);
-    for (const record of records.slice(Math.max(0, records.length - detailedNightCount))) {
-      await storeDetails(transaction, record);
-    }
+    await insertRows(transaction, nightsTable, nights);
+    await storeDetails(
+      transaction,
+      records.slice(Math.max(0, records.length - detailedNightCount)),
+    );
   });
   return records;
 }
@@ -93,8 +95,26 @@ function buildRecords(generatedNight: GeneratedNight, defaults: NightDefaults): 
   });
 }
 
-async function storeDetails(transaction: Transaction, record: StoredNight): Promise<void> {
-  await insertSleepSamples(transaction, record.sleepSamples);
-  await replaceStageSegments(transaction, record.night.id, record.segments);
-  await replaceBiometrics(transaction, record.night.id, record.biometrics);
+async function storeDetails(
+  transaction: Transaction,
+  records: readonly StoredNight[],
+): Promise<void> {
+  const listRows = <Row>(getRows: (record: StoredNight) => Row[]): (Row & { nightId: string })[] =>
+    records.flatMap((record) =>
+      getRows(record).map((row) => ({ ...row, nightId: record.night.id })),
+    );
+  await insertSleepSamples(
+    transaction,
+    records.flatMap(({ sleepSamples }) => sleepSamples),
+  );
+  await insertRows(
+    transaction,
+    stageSegmentsTable,
+    listRows(({ segments }) => segments),
+  );
+  await insertRows(
+    transaction,
+    biometricSamplesTable,
+    listRows(({ biometrics }) => biometrics),
+  );
 }

@@ -1,3 +1,4 @@
+import type Joi from 'joi';
 import { err, ok, Result } from 'neverthrow';
 
 import type { Scenario } from './scenario';
@@ -6,7 +7,7 @@ import { DAY_MS } from '../../src/domain/time/duration';
 
 const MAX_DURATION_DAYS = 3660;
 
-const parseJson = Result.fromThrowable(
+export const parseJson = Result.fromThrowable(
   (text: string): unknown => JSON.parse(text),
   (error) => `Not valid JSON: ${(error as SyntaxError).message}`,
 );
@@ -14,19 +15,20 @@ const parseJson = Result.fromThrowable(
 /** The error names the invalid field, such as `recipes[0].actions[1].value`. */
 export function parseScenario(text: string): Result<Scenario, string> {
   return parseJson(text)
-    .andThen(validateFields)
+    .andThen((json) => validateFields(scenarioSchema, json))
     .andThen(validateDuration)
     .andThen(validateEventTimes)
     .andThen(validateDeviceIds);
 }
 
-function validateFields(json: unknown): Result<Scenario, string> {
-  const result = scenarioSchema.validate(json, { errors: { label: false } });
+/** The error begins with the path of the invalid field. */
+export function validateFields<T>(schema: Joi.AnySchema<T>, json: unknown): Result<T, string> {
+  const result = schema.validate(json, { errors: { label: false } });
   if (!result.error) return ok(result.value);
   const field = (result.error.details[0]?.path ?? [])
     .map((key) => (typeof key === 'number' ? `[${key}]` : `.${key}`))
     .join('')
-    .slice(1);
+    .replace(/^\./, '');
   return err(`${field || 'scenario'}: ${result.error.message}`);
 }
 

@@ -2,11 +2,25 @@ import type { ScenarioHealth } from './scenario';
 import type { Timestamp } from '../../src/domain/time/timestamp';
 import type { FakeHealthStore, NewHealthSample } from '../fakes/fake-health-store';
 
-/** Makes each sample appear at its `createdAt`, or else at its end. */
+export interface HealthDelivery {
+  at: Timestamp;
+  samples: NewHealthSample[];
+}
+
 export function scheduleHealthSamples(
   healthStore: FakeHealthStore,
-  { sleepSamples = [], heartRate = [], hrv = [], wristTemperature = [] }: Partial<ScenarioHealth>,
+  health: Partial<ScenarioHealth>,
 ): void {
+  for (const { at, samples } of listHealthDeliveries(health)) healthStore.addSamples(samples, at);
+}
+
+/** In time order. A sample is delivered at its `createdAt`, or else at its end. */
+export function listHealthDeliveries({
+  sleepSamples = [],
+  heartRate = [],
+  hrv = [],
+  wristTemperature = [],
+}: Partial<ScenarioHealth>): HealthDelivery[] {
   const deliveries = new Map<Timestamp, NewHealthSample[]>();
   const addSample = (sample: NewHealthSample, createdAt = sample.endAt): void => {
     const delivery = deliveries.get(createdAt) ?? [];
@@ -28,7 +42,7 @@ export function scheduleHealthSamples(
     addSample({ type: 'wristTemperature', value: celsius, startAt: start, endAt: end }, createdAt);
   }
 
-  for (const [createdAt, samples] of [...deliveries].sort(([first], [second]) => first - second)) {
-    healthStore.addSamples(samples, createdAt);
-  }
+  return [...deliveries]
+    .map(([at, samples]) => ({ at, samples }))
+    .sort((first, second) => first.at - second.at);
 }

@@ -1,6 +1,7 @@
-import { insertActionLog } from '../../src/database/repositories/action-log-repository';
+import { actionLogTable } from '../../src/database/schema/recipes';
 import type { Services } from '../../src/services/create-services';
 import { generateActionLog } from '../generators/generate-action-log';
+import { insertRows } from '../generators/insert-rows';
 import { Random } from '../generators/random';
 import { storeGeneratedNights } from '../generators/store-generated-nights';
 
@@ -11,7 +12,7 @@ export async function loadHistory(services: Services): Promise<number> {
   const nights = await storeGeneratedNights(services, { nightCount: HISTORY_NIGHT_COUNT });
   const random = new Random(1);
   const entries = nights.flatMap((night) => generateActionLog(night, random));
-  await services.database.write((transaction) => insertActionLog(transaction, entries));
+  await services.database.write((transaction) => insertRows(transaction, actionLogTable, entries));
   await services.reportGenerator.generateDueReports();
   return nights.length;
 }

@@ -3,6 +3,9 @@ import { listStarterRecipes } from '../../src/domain/recipes/starter-recipes';
 import { isSubscribed } from '../../src/domain/subscription/entitlement';
 import type { DevSession } from '../entry/dev-session';
 
+/** Those that the panel has readouts for. The others stay for the user to map. */
+const MAPPED_DEVICE_IDS = ['lamp', 'thermostat', 'fan'];
+
 type Session = Pick<DevSession, 'openApp' | 'phone' | 'services'>;
 
 /** Does what a new user does on the first evening, and keeps whatever is set up already. */
@@ -15,7 +18,7 @@ export async function setUpApp(session: Session): Promise<void> {
   await deviceRegistry.requestAccess();
 
   for (const device of deviceRegistry.store.getState().devices) {
-    if (device.isRoleConfirmed || !device.reachable) continue;
+    if (device.isRoleConfirmed || !MAPPED_DEVICE_IDS.includes(device.id)) continue;
     await deviceRegistry.setRole(device.id, device.suggestedRole);
   }
   const { recipes } = recipeLibrary.store.getState();

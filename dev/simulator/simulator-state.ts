@@ -1,3 +1,4 @@
+import { type DeviceActivity, listDeviceActivity } from './device-activity';
 import type { PlaybackPhase } from './night/night-player';
 import type { Snapshot } from './persistence/snapshot-storage';
 import { readWorld } from './persistence/world';
@@ -10,6 +11,7 @@ import type { NotificationContent } from '../../src/platform/notifier';
 import type { FakeWatchAlarm } from '../fakes/fake-watch-alarm';
 import type { SimulatedPhone } from '../fakes/simulated-phone';
 
+const MAX_ACTIVITY_COUNT = 5;
 const NOTIFICATION_VISIBLE_MS = 60 * MINUTE_MS;
 
 /** What the phone's display shows. `external` is another app, which a link has opened. */
@@ -21,6 +23,7 @@ export interface SimulatorState extends Snapshot {
   clockSpeed: number;
   formatterOptions: FormatterOptions;
   playbackPhase: PlaybackPhase;
+  deviceActivities: DeviceActivity[];
   screen: PhoneScreen;
   isAppTerminated: boolean;
   openedUrl: string | null;
@@ -54,6 +57,7 @@ export function readSimulatorState(simulator: Simulator): SimulatorState {
       tempUnit: settings?.tempUnit ?? system.locale.temperatureUnit,
     },
     playbackPhase: player.getPhase(),
+    deviceActivities: listDeviceActivity(phone.home.writes).slice(0, MAX_ACTIVITY_COUNT),
     screen: getPhoneScreen(phone),
     isAppTerminated: session.isTerminated(),
     openedUrl: system.openedUrls.at(-1) ?? null,

@@ -6,7 +6,8 @@ import type { SimulatedPhone } from '../../fakes/simulated-phone';
 import { generateNight } from '../../generators/generate-night';
 import type { HealthJournal } from '../persistence/health-journal';
 
-const WATCH_DELIVERY_INTERVAL_SEC = 30;
+/** A browser's database cannot store one delivery for each 30 s epoch at playback speed. */
+const WATCH_DELIVERY_INTERVAL_SEC = 180;
 /** Longer than the gap between two writes of a thermostat's default ramp. */
 const RAMP_WRITE_GAP_MS = 25 * SECOND_MS;
 

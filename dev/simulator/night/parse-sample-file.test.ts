@@ -108,20 +108,20 @@ describe('errors', () => {
   const isoSample = createSample('2027-01-11T02:10:00Z', '2027-01-11T02:41:00Z');
 
   it.each([
-    ['[1].stage must be one of', [validSample, { ...validSample, stage: 'light' }]],
-    ['[0].start must be a time of day', [createSample('25:10', '02:41')]],
-    ['[0].end is required', [createSample('02:10', undefined)]],
-    ['[0].end must be after start', [createSample('02:41', '02:10')]],
-    ['[0] must be of type object', [null]],
-    ['[1].start must be a time of day', [validSample, isoSample]],
-    ['[1].start must be an ISO 8601 time', [isoSample, validSample]],
+    ['[1].stage: must be one of', [validSample, { ...validSample, stage: 'light' }]],
+    ['[0].start: must be a time of day', [createSample('25:10', '02:41')]],
+    ['[0].end: is required', [createSample('02:10', undefined)]],
+    ['[0].end: must be after start', [createSample('02:41', '02:10')]],
+    ['[0]: must be of type object', [null]],
+    ['[1].start: must be a time of day', [validSample, isoSample]],
+    ['[1].start: must be an ISO 8601 time', [isoSample, validSample]],
     [
-      '[1].end must be within 24 h',
+      '[1].end: must be within 24 h',
       [isoSample, createSample('2027-01-13T02:10:00Z', '2027-01-13T02:41:00Z')],
     ],
-    ['health.sleepSamples[0].stage is required', { health: { sleepSamples: [{}] } }],
+    ['health.sleepSamples[0].stage: is required', { health: { sleepSamples: [{}] } }],
     [
-      'timeZone must be an IANA time zone',
+      'timeZone: must be an IANA time zone',
       { timeZone: 'Mars', health: { sleepSamples: [isoSample] } },
     ],
     ['Expected a list of samples', { samples: [] }],

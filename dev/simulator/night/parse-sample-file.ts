@@ -12,6 +12,7 @@ import {
 } from '../../../src/domain/time/local-time';
 import type { Timestamp } from '../../../src/domain/time/timestamp';
 import { createTimeZone } from '../../fakes/time-zone';
+import { parseJson, validateFields } from '../../replay/parse-scenario';
 import { sleepSampleSchema } from '../../replay/scenario-schema';
 
 /** One for each 30 s epoch of a day. */
@@ -20,11 +21,6 @@ const MAX_SAMPLE_HOURS = 16;
 /** A file that began this recently plays at once, instead of a day later. */
 const LATE_START_TOLERANCE_MS = HOUR_MS;
 const ISO_DATE_PATTERN = /^\s*\d{4}-/;
-
-const parseJson = Result.fromThrowable(
-  (text: string): unknown => JSON.parse(text),
-  (error) => `Not valid JSON: ${(error as SyntaxError).message}`,
-);
 
 const isoSampleSchema = sleepSampleSchema
   .fork('stage', (schema) =>
@@ -95,7 +91,7 @@ function readWallClockSamples(list: SampleList, phoneZone: TimeZone): Result<Fil
         ? createTimeZone(list.timeZoneId)
         : phoneZone
       ).getUtcOffsetMin(at),
-    () => 'timeZone must be an IANA time zone, such as America/New_York',
+    () => 'timeZone: must be an IANA time zone, such as America/New_York',
   );
   return validateSamples(list, isoSampleSchema).andThen((samples) =>
     getOffsetMin(getFirstStart(samples)).map((offsetMin) =>
@@ -105,10 +101,8 @@ function readWallClockSamples(list: SampleList, phoneZone: TimeZone): Result<Fil
 }
 
 function validateSamples(list: SampleList, schema: Joi.ObjectSchema): Result<FileSample[], string> {
-  const result = Joi.array<FileSample[]>()
-    .items(schema)
-    .validate(list.items, { stripUnknown: true, errors: { wrap: { label: false } } });
-  return result.error ? err(list.path + result.error.message) : ok(result.value);
+  const listSchema = Joi.array<FileSample[]>().items(schema.unknown());
+  return validateFields(listSchema, list.items).mapErr((message) => list.path + message);
 }
 
 function validateDurations(samples: FileSample[], path: string): Result<FileSample[], string> {
@@ -116,10 +110,10 @@ function validateDurations(samples: FileSample[], path: string): Result<FileSamp
   for (const [index, { start, end }] of samples.entries()) {
     const field = `${path}[${index}].end`;
     if (end <= start || end - start > MAX_SAMPLE_HOURS * HOUR_MS) {
-      return err(`${field} must be after start, by at most ${MAX_SAMPLE_HOURS} h`);
+      return err(`${field}: must be after start, by at most ${MAX_SAMPLE_HOURS} h`);
     }
     if (end - firstStart > DAY_MS) {
-      return err(`${field} must be within 24 h of the earliest start: a file holds one night`);
+      return err(`${field}: must be within 24 h of the earliest start: a file holds one night`);
     }
   }
   return ok(samples);

@@ -5,15 +5,10 @@ import type { Timestamp } from '../../../src/domain/time/timestamp';
 import { listHealthSamples } from '../../generators/generate-history';
 import { generateNight, type NightOptions } from '../../generators/generate-night';
 import type { ScenarioHealth } from '../../replay/scenario';
-import type { NewHealthSample } from '../../fakes/fake-health-store';
+import { type HealthDelivery, listHealthDeliveries } from '../../replay/schedule-health-samples';
 
 /** A real watch writes its stages a median of 7.5 min after waking. */
 const MORNING_BATCH_DELAY_MS = 7.5 * MINUTE_MS;
-
-interface HealthDelivery {
-  at: Timestamp;
-  samples: NewHealthSample[];
-}
 
 export interface PlaybackPlan {
   title: string;
@@ -39,12 +34,7 @@ export function planSampleFile(
   fileName: string,
   sleepSamples: ScenarioHealth['sleepSamples'],
 ): PlaybackPlan {
-  const deliveries = sleepSamples
-    .map(({ stage, start, end, createdAt = end }): HealthDelivery => ({
-      at: createdAt,
-      samples: [{ type: 'sleep', stage, source: 'watch', startAt: start, endAt: end }],
-    }))
-    .sort((first, second) => first.at - second.at);
+  const deliveries = listHealthDeliveries({ sleepSamples });
   const segments = sleepSamples.flatMap(({ stage, start, end }) =>
     stage === 'inBed' ? [] : { stage, startAt: start, endAt: end },
   );

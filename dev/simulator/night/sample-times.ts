@@ -16,7 +16,7 @@ export const timeOfDaySchema = Joi.string()
     (text: string, helpers) =>
       parseTimeOfDay(text) ??
       helpers.message({
-        custom: '{#label} must be a time of day such as 02:10, unless every time is in ISO 8601',
+        custom: 'must be a time of day such as 02:10, unless every time is in ISO 8601',
       }),
   );
 

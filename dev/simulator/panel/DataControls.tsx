@@ -1,6 +1,7 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { ActionChips } from './ActionChips';
 import { ControlGroup } from './ControlGroup';
@@ -36,7 +37,8 @@ export function DataControls(): ReactNode {
         description="Generated nights with stages, biometrics, device logs and weekly reports. Recorded nights are kept."
       >
         <Button
-          variant="secondary"
+          variant="text"
+          style={styles.button}
           label={`Load ${HISTORY_NIGHT_COUNT} nights`}
           icon={ChartColumn}
           onPress={() => simulator.runAction(showGeneratedHistory)}
@@ -83,3 +85,5 @@ export function DataControls(): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({ button: { backgroundColor: colors.segmentSelected } });

@@ -26,7 +26,7 @@ export function NightControls(): ReactNode {
     <>
       <ControlGroup
         title="Inject a stage"
-        description="Writes one sample to Health, and starts the night if needed."
+        description="Writes a sample to Health, and starts the night."
       >
         <ActionChips
           actions={SLEEP_STAGES.map((stage) => ({

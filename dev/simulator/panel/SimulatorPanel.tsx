@@ -2,6 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { ActivityCard } from './ActivityCard';
 import { BedroomCard } from './BedroomCard';
 import { DataControls } from './DataControls';
 import { HomeControls } from './HomeControls';
@@ -63,6 +64,7 @@ export function SimulatorPanel({ hasTwoColumns = false, onClose }: SimulatorPane
             <TimelineCard />
             {!hasTwoColumns && sectionPicker}
             {!hasTwoColumns && <Section />}
+            <ActivityCard />
           </ScrollView>
           {!hasTwoColumns && <NoticeBanner />}
         </View>
@@ -112,5 +114,10 @@ const styles = StyleSheet.create({
   },
   titles: { flex: 1, gap: spacing.xxs },
   picker: { padding: layout.screenMargin, paddingBottom: spacing.xs },
-  content: { gap: layout.gridGap, padding: layout.screenMargin, paddingTop: spacing.xs },
+  content: {
+    flexGrow: 1,
+    gap: layout.gridGap,
+    padding: layout.screenMargin,
+    paddingTop: spacing.xs,
+  },
 });

@@ -64,7 +64,10 @@ export function restoreWorld(phone: SimulatedPhone, world: World): void {
 function restoreHome({ home, hub }: SimulatedPhone, world: World): void {
   for (const summary of world.homes) home.setHome(summary);
   for (const { id } of home.listDevices()) home.removeDevice(id);
-  for (const device of world.devices) home.addDevice({ ...device, ...device.state });
+  for (const device of world.devices) {
+    home.addDevice(device);
+    Object.assign(home.getDevice(device.id), device);
+  }
   const homeHub = hub.connect(new AppProcess());
   for (const scene of world.hubScenes) void homeHub.installScene(scene.homeId, scene);
   home.setAccessDenied(world.isHomeDenied);

@@ -5,11 +5,10 @@ import { StyleSheet } from 'react-native';
 import { Wallpaper } from './Wallpaper';
 import { Chip } from '../../../src/ui/Chip';
 import { Text } from '../../../src/ui/Text';
+import { SETTINGS_URL } from '../../fakes/fake-phone-system';
 import { AccessSwitches } from '../panel/AccessSwitches';
 import { ControlGroup } from '../panel/ControlGroup';
 import { useSimulator, useSimulatorState } from '../use-simulator';
-
-const SETTINGS_URL = 'app-settings:';
 
 /** Stands in for the app that a link opens. Sleep Home is in the background meanwhile. */
 export function ExternalScreen(): ReactNode {
