@@ -31,7 +31,7 @@ export function LastNightScreen(): ReactNode {
     useCallback(() => {
       // An active night has no summary until the sleeper ends it.
       if (isNightActive) router.dismissTo('/bedside');
-      else if (lastNight) router.replace(`/night/${lastNight.id}`);
+      else if (lastNight) router.dismissTo(`/night/${lastNight.id}`);
       else if (lastNight === null) router.dismissTo('/history');
     }, [isNightActive, lastNight]),
   );

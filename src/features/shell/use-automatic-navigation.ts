@@ -1,5 +1,5 @@
 import { router, useNavigationContainerRef } from 'expo-router';
-import { StackActions } from 'expo-router/react-navigation';
+import { CommonActions, StackActions } from 'expo-router/react-navigation';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
@@ -52,8 +52,8 @@ export function useAutomaticNavigation(): RouteGuards {
     () =>
       startNightShortcut.events.on('requestDuringNight', () => {
         if (alarmController.store.getState().phase !== 'idle') return;
-        navigation.dispatch(StackActions.popTo('(tabs)'));
-        router.navigate('/bedside');
+        // Unlike `router.navigate`, this returns to a bedside screen that lies under a sheet.
+        navigation.dispatch(CommonActions.navigate('bedside', undefined, { pop: true }));
       }),
     [startNightShortcut, alarmController, navigation],
   );
