@@ -27,13 +27,21 @@ describe('detectTriggers', () => {
     ]);
   });
 
-  it('fires awake only after onset, and onset only once', () => {
-    expect(listFirings('health', ['awake', 'core', 'awake', 'awake', 'core'])).toEqual([
-      '1 asleep_onset',
-      '1 core',
-      '2 awake',
-      '4 core',
+  it('fires onset only once', () => {
+    expect(listFirings('health', ['core', 'awake', 'awake', 'core'])).toEqual([
+      '0 asleep_onset',
+      '0 core',
+      '1 awake',
+      '3 core',
     ]);
+  });
+
+  it('fires awake from a health sample, although no sleep was observed before it', () => {
+    expect(listFirings('health', ['awake'])).toEqual(['0 awake']);
+  });
+
+  it('does not fire awake from estimates before onset', () => {
+    expect(listFirings('estimate', repeatStage('awake', 10))).toEqual([]);
   });
 
   it('fires only onset for unspecified sleep', () => {

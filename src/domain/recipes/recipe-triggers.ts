@@ -37,8 +37,9 @@ export function detectTriggers(
   const asleepSinceAt = isAsleep(stage) ? (state.asleepSinceAt ?? stageStartAt) : null;
   const hasAwakeFired = state.hasAwakeFired && !isEntry;
   const firesOnset = !state.hasOnsetFired && asleepSinceAt !== null && hasHeldSince(asleepSinceAt);
-  const firesAwake =
-    stage === 'awake' && state.hasOnsetFired && !hasAwakeFired && hasHeldSince(stageStartAt);
+  // Every night's estimates begin with awake, which is not an awakening.
+  const isAwakening = stage === 'awake' && (source === 'health' || state.hasOnsetFired);
+  const firesAwake = isAwakening && !hasAwakeFired && hasHeldSince(stageStartAt);
 
   const triggers: TriggerStage[] = [];
   if (firesOnset) triggers.push('asleep_onset');
