@@ -42,6 +42,12 @@ export function applyWakeWindow(timing: HubTiming, wakeWindow: WakeWindow | null
   return { startTimes: { ...timing.startTimes, wake_window: wakeWindow?.startAt }, wakeWindow };
 }
 
+export function delayOnset(timing: HubTiming, earliestAt: Timestamp | null): HubTiming {
+  if (earliestAt === null) return timing;
+  const onsetAt = Math.max(timing.startTimes.asleep_onset ?? 0, roundUpToMinute(earliestAt));
+  return { ...timing, startTimes: { ...timing.startTimes, asleep_onset: onsetAt } };
+}
+
 /** Keeps the hub from running `liveTriggers`, which the app can run at the true time. */
 export function postponeTriggers(
   timing: HubTiming,

@@ -100,3 +100,9 @@ export function listOnsetRerunKeys(progress: NightProgress, observedAt: Timestam
     .filter(({ cancelledAt }) => observedAt - cancelledAt >= ONSET_RERUN_DELAY_MS)
     .map(({ key }) => key);
 }
+
+/** The time from which every cancelled onset action may run again, or `null` without one. */
+export function getOnsetRerunAt({ cancelledOnsetActions }: NightProgress): Timestamp | null {
+  const latest = cancelledOnsetActions.at(-1);
+  return latest ? latest.cancelledAt + ONSET_RERUN_DELAY_MS : null;
+}

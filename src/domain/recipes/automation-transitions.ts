@@ -43,12 +43,10 @@ export function recordOutcome(
   const rerunActions = actions.filter(
     ({ recipe }) => isManualLampChange && recipe.triggerStage === 'asleep_onset',
   );
+  // The hub keeps an action that the locked phone could not finish, or that is to run again.
+  const isFinished = outcome.reason !== 'background' && rerunActions.length === 0;
   const nextState = updateProgress(state, nightId, (progress) => ({
-    // An action that the locked phone could not finish is left to the hub.
-    finishedActionKeys: addUnique(
-      progress.finishedActionKeys,
-      outcome.reason === 'background' ? [] : keys,
-    ),
+    finishedActionKeys: addUnique(progress.finishedActionKeys, isFinished ? keys : []),
     unreachableActionKeys: addUnique(
       progress.unreachableActionKeys,
       outcome.result === 'unreachable' ? keys : [],

@@ -4,6 +4,7 @@ import { HUB_TRIGGERS, type PlannedScene } from '../../domain/hub/hub-scene';
 import {
   applyWakeWindow,
   createHubTiming,
+  delayOnset,
   type HubTiming,
   postponeTriggers,
 } from '../../domain/hub/hub-timing';
@@ -14,7 +15,7 @@ import {
   predictStageTimes,
   type StagePredictions,
 } from '../../domain/hub/predict-stage-times';
-import { updateProgress } from '../../domain/recipes/automation-state';
+import { getOnsetRerunAt, updateProgress } from '../../domain/recipes/automation-state';
 import type { NightSession } from '../../domain/recipes/night-session';
 import type { DeviceRegistry } from '../devices/device-registry';
 import type { AutomationStateStore } from '../recipes/automation-state-store';
@@ -44,13 +45,18 @@ export class HubPlanner {
       automationState.getState().progress?.hubTiming ??
       createHubTiming(await this.loadPredictions(), night.startAt, clock.now());
 
-    const now = clock.now();
-    const liveTriggers = HUB_TRIGGERS.filter((trigger) => recipeRunner.canRunLive(trigger));
-    const timing = postponeTriggers(applyWakeWindow(storedTiming, wakeWindow), liveTriggers, now);
-    this.setTiming(night.id, timing);
-
     const { progress, ...state } = automationState.getState();
     if (progress?.nightId !== night.id) return [];
+
+    const now = clock.now();
+    const liveTriggers = HUB_TRIGGERS.filter((trigger) => recipeRunner.canRunLive(trigger));
+    const dueTiming = delayOnset(
+      applyWakeWindow(storedTiming, wakeWindow),
+      getOnsetRerunAt(progress),
+    );
+    const timing = postponeTriggers(dueTiming, liveTriggers, now);
+    this.setTiming(night.id, timing);
+
     const catalog = deviceRegistry.store.getState();
     return planHubSchedule({
       ...state,

@@ -64,6 +64,21 @@ describe('a night with the hub schedule', () => {
     expect(scenario.phone.home.writes.filter(({ origin }) => origin === 'hub')).toEqual([]);
   });
 
+  it('turns a lamp off 15 min after a manual change cancelled its fade', async () => {
+    const scenario = await startHubScenario();
+    await scenario.observeStage('core', '22:10');
+    await scenario.advanceTo('22:11');
+    scenario.phone.home.changeDevice('lamp', { brightness: 100 });
+    await scenario.advanceTo('22:12');
+    await scenario.phone.lockPhone();
+
+    await scenario.advanceTo('06:00');
+
+    expect(scenario.listWrites('lamp', 'hub')).toMatchObject([
+      { at: parseTime('22:26'), attribute: 'power', value: 0 },
+    ]);
+  });
+
   it('finishes a sunrise that the lock stopped, without dimming the lamp first', async () => {
     const scenario = await lockPhoneAt(parseTime('06:31:30'));
 

@@ -81,8 +81,10 @@ export class RecipeRunner {
     const runningActions = actionExecutor.listRunningTasks().flatMap((task) => task.actions);
     if (runningActions.some(({ recipe }) => recipe.triggerStage === trigger)) return true;
     if (trigger === 'wake_window') return this.isWakeWindowPending();
-    if (trigger === 'asleep_onset' && this.getActiveProgress()?.triggerState.hasOnsetFired)
-      return false;
+    const progress = this.getActiveProgress();
+    const isOnsetOver =
+      progress?.triggerState.hasOnsetFired && progress.cancelledOnsetActions.length === 0;
+    if (trigger === 'asleep_onset' && isOnsetOver) return false;
     return stageTracker.store.getState().observation !== null;
   }
 
