@@ -19,6 +19,8 @@ export interface AlarmRing {
 export class ReplayRecorder {
   readonly liveStages: LiveStageChange[] = [];
   private readonly inAppRings: { at: Timestamp }[] = [];
+  /** Of the current night. */
+  private latestChange: LiveStageChange | null = null;
 
   constructor(private readonly app: TestApp) {
     app.events.on('launch', (services) => this.subscribeToServices(services));
@@ -41,20 +43,21 @@ export class ReplayRecorder {
     });
     stageTracker.store.subscribe(({ observation }, previous) => {
       if (observation) this.recordStage(observation);
-      else if (
-        previous.observation &&
-        !isObservationFresh(previous.observation, this.app.phone.clock.now())
-      ) {
-        this.recordStage({ stage: 'unknown', source: previous.observation.source });
-      }
+      else if (previous.observation) this.recordStageEnd(previous.observation);
     });
     const { observation } = stageTracker.store.getState();
     if (observation) this.recordStage(observation);
   }
 
   private recordStage({ stage, source }: Omit<LiveStageChange, 'at'>): void {
-    const latest = this.liveStages.at(-1);
-    if (latest?.stage === stage && latest.source === source) return;
-    this.liveStages.push({ at: this.app.phone.clock.now(), stage, source });
+    if (this.latestChange?.stage === stage && this.latestChange.source === source) return;
+    this.latestChange = { at: this.app.phone.clock.now(), stage, source };
+    this.liveStages.push(this.latestChange);
+  }
+
+  /** Only the end of the night clears an observation that is still fresh. */
+  private recordStageEnd(observation: StageObservation): void {
+    if (isObservationFresh(observation, this.app.phone.clock.now())) this.latestChange = null;
+    else this.recordStage({ stage: 'unknown', source: observation.source });
   }
 }

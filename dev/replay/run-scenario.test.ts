@@ -45,6 +45,20 @@ it('reports a stage and its timeout', async () => {
   ]);
 });
 
+it("reports a night's first stage although the night before ended in it", async () => {
+  const sleepSamples = ['23:10', '23:30'].map((time) => {
+    const end = parseTime(time);
+    return { stage: 'awake', start: end - 1000, end, source: 'watch' };
+  });
+
+  const { liveStages } = await runScenario({
+    ...addEvents(['23:15', 'endNight'], ['23:20', 'startNight']),
+    health: { ...SCENARIO.health, sleepSamples },
+  });
+
+  expect(liveStages.map(({ stage }) => stage)).toEqual(['awake', 'awake', 'unknown']);
+});
+
 it('reports an early ring once', async () => {
   const { alarmFirings } = await runScenario(SCENARIO);
 
