@@ -9,6 +9,7 @@ import { useStore } from 'zustand';
 import { ExportRow } from './ExportRow';
 import { SettingsSection } from './SettingsSection';
 import { useDeleteData } from './use-delete-data';
+import { useImportHistory } from '../../state/use-import-history';
 import { useServices } from '../../state/use-services';
 import { ImportStatus } from '../../ui/ImportStatus';
 import { ListRow } from '../../ui/ListRow';
@@ -32,15 +33,15 @@ export function DataSection(): ReactNode {
 }
 
 function ImportRow(): ReactNode {
-  const { historyImporter } = useServices();
-  const importState = useStore(historyImporter.store);
+  const importState = useStore(useServices().historyImporter.store);
+  const importHistory = useImportHistory();
   return (
     <>
       <ListRow
         icon={Download}
         title="Import past nights"
         value="From Health"
-        onPress={() => historyImporter.importHistory()}
+        onPress={importHistory}
       />
       {importState.status !== 'idle' && (
         <View style={styles.importStatus}>
