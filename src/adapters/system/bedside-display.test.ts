@@ -11,7 +11,12 @@ jest.mock('react-native', () => ({
   },
   Settings: {
     get: (key) => mockPhone.userDefaults[key],
-    set: (values) => Object.assign(mockPhone.userDefaults, values),
+    set: (values) => {
+      // React Native's bridge omits a key whose value is null.
+      for (const [key, value] of Object.entries(values)) {
+        if (value !== null) mockPhone.userDefaults[key] = value;
+      }
+    },
   },
 }));
 jest.mock('expo-brightness', () => ({
@@ -93,4 +98,15 @@ it('keeps a level that the user has set since', async () => {
   await display.setEnabled(false);
 
   expect(mockPhone.brightness).toBe(0.2);
+});
+
+it('does not restore the level again at a later launch', async () => {
+  const display = await createEnabledDisplay();
+  await display.setEnabled(false);
+
+  mockPhone.brightness = 0;
+  new BedsideDisplay();
+  await flushPromises();
+
+  expect(mockPhone.brightness).toBe(0);
 });

@@ -8,6 +8,8 @@ import { captureErrors } from '../capture-errors';
 
 const KEEP_AWAKE_TAG = 'bedside';
 const SAVED_BRIGHTNESS_KEY = 'brightnessBeforeBedside';
+/** `Settings.set` cannot delete a key: React Native omits a `null` before it reaches iOS. */
+const NO_SAVED_BRIGHTNESS = 'none';
 /** The display can report its lowest level as slightly above 0. */
 const DIMMED_BRIGHTNESS_LIMIT = 0.01;
 
@@ -56,7 +58,7 @@ async function restoreDisplay(): Promise<void> {
   if ((await getBrightnessAsync()) <= DIMMED_BRIGHTNESS_LIMIT)
     await setBrightnessAsync(savedBrightness);
   // iOS ignores a change from the background, so the level is kept until the app is active again.
-  if (isActive()) Settings.set({ [SAVED_BRIGHTNESS_KEY]: null });
+  if (isActive()) Settings.set({ [SAVED_BRIGHTNESS_KEY]: NO_SAVED_BRIGHTNESS });
 }
 
 function isActive(): boolean {
