@@ -40,6 +40,8 @@ const USAGE_DESCRIPTIONS = {
     'Continuous tracking on your watch runs a workout session to measure your heart rate more often. No workout is saved.',
   NSHomeKitUsageDescription:
     'Sleep Home adjusts your bedroom lights, thermostat and fan as you sleep.',
+  // Never shown. App Store validation requires it, since react-native-audio-api links a recorder.
+  NSMicrophoneUsageDescription: 'Sleep Home only plays sounds. It never uses your microphone.',
   // The watch app's motion prompt reads its text from the iPhone app too.
   NSMotionUsageDescription:
     'Sleep Home uses wrist movement to estimate your sleep stage and to wake you in light sleep.',

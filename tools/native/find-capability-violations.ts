@@ -51,6 +51,7 @@ function listCapabilities(appGroupId: string): Capability[] {
     createInfoKey(/HKWorkoutSession/, 'WKBackgroundModes', 'workout-processing'),
     // The target that runs JavaScript plays the sounds.
     createInfoKey(/ExpoReactNativeFactory/, 'UIBackgroundModes', 'audio'),
+    createInfoKey(/ExpoReactNativeFactory/, 'NSMicrophoneUsageDescription'),
     createInfoKey(/ExpoReactNativeFactory/, 'UIApplicationSceneManifest'),
   ];
 }
