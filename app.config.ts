@@ -12,6 +12,7 @@ interface Environment {
   APPLE_TEAM_ID: string;
   EXPO_PUBLIC_ENTITLEMENT_SERVER_URL: string;
   EXPO_PUBLIC_ROLLBAR_TOKEN?: string;
+  EXPO_PUBLIC_USE_RN_FETCH?: string;
 }
 
 const settingSchema = Joi.string().trim().empty('');
@@ -20,6 +21,11 @@ const environmentSchema = Joi.object<Environment>({
   APPLE_TEAM_ID: settingSchema.alphanum().uppercase().length(10).required(),
   EXPO_PUBLIC_ENTITLEMENT_SERVER_URL: settingSchema.uri({ scheme: 'https' }).required(),
   EXPO_PUBLIC_ROLLBAR_TOKEN: settingSchema,
+  // Rollbar sends `Content-Length` as a number, for which Expo's own `fetch` rejects every report.
+  EXPO_PUBLIC_USE_RN_FETCH: Joi.when('EXPO_PUBLIC_ROLLBAR_TOKEN', {
+    is: Joi.exist(),
+    then: Joi.valid('1').required(),
+  }),
 }).unknown();
 
 function readEnvironment(): Environment {

@@ -1,6 +1,5 @@
 import { Client } from 'rollbar-react-native';
 
-import { normalizeFetchHeaders } from './normalize-fetch-headers';
 import { SECOND_MS } from '../../domain/time/duration';
 import type { ErrorReporter } from '../../platform/error-reporter';
 
@@ -27,7 +26,6 @@ export function createRollbarErrorReporter({
 }: MonitoringOptions): ErrorReporter {
   if (!accessToken) return { reportError: () => undefined };
 
-  normalizeFetchHeaders();
   const client = new Client({
     accessToken,
     endpoint,
