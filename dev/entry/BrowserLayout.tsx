@@ -1,11 +1,11 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { BrowserScreenContainer } from './BrowserContainers';
 import { PhoneFrame } from './PhoneFrame';
 import { usePhoneDisplay } from './use-phone-display';
 import { SimulatorPanel } from '../simulator/panel/SimulatorPanel';
 import { SimulatorSheet } from '../simulator/SimulatorSheet';
+import { AppWindow } from '../simulator/system/AppWindow';
 import { SimulatedStatusBar } from '../simulator/system/SimulatedStatusBar';
 import { SystemScreens } from '../simulator/system/SystemScreens';
 import { useSimulatorState } from '../simulator/use-simulator';
@@ -14,15 +14,12 @@ import { useSimulatorState } from '../simulator/use-simulator';
 export function BrowserLayout({ children }: PropsWithChildren): ReactNode {
   const { isFramed, hasWidePanel } = usePhoneDisplay();
   const isAppHidden = useSimulatorState(({ screen }) => screen !== 'app');
-  const isAppTerminated = useSimulatorState((state) => state.isAppTerminated);
   return (
     <PhoneFrame
       sidePanel={<SimulatorPanel hasTwoColumns={hasWidePanel} />}
       areModalsHidden={isAppHidden}
     >
-      <View aria-hidden={isAppHidden} style={styles.app}>
-        {!isAppTerminated && children}
-      </View>
+      <AppWindow>{children}</AppWindow>
       <BrowserScreenContainer>
         <SystemScreens />
         {isFramed ? <SimulatedStatusBar /> : <SimulatorSheet />}
@@ -30,5 +27,3 @@ export function BrowserLayout({ children }: PropsWithChildren): ReactNode {
     </PhoneFrame>
   );
 }
-
-const styles = StyleSheet.create({ app: { flex: 1 } });

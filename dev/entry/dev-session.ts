@@ -13,6 +13,7 @@ import { AppRuntime } from '../../src/services/app-runtime';
 import type { Services } from '../../src/services/create-services';
 import { addSampleDevices } from '../fakes/sample-home';
 import { SimulatedPhone } from '../fakes/simulated-phone';
+import { loadHistory } from '../simulator/load-history';
 
 const DATABASE_FILE_NAME = 'sleep-home-dev.db';
 const EVENING_TIME = { hour: 22, minute: 12 };
@@ -100,6 +101,11 @@ export class DevSession {
     const runtime = new AppRuntime(this.phone.launchProcess());
     this.store.setState(({ launchCount }) => ({ runtime, launchCount: launchCount + 1 }));
     await runtime.launch();
+  }
+
+  /** Stores generated nights with device logs, far faster than an import. */
+  async loadHistory(nightCount: number): Promise<void> {
+    await loadHistory(this.services, nightCount);
   }
 
   setClockSpeed(clockSpeed: number): void {

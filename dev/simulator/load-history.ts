@@ -8,8 +8,11 @@ import { storeGeneratedNights } from '../generators/store-generated-nights';
 export const HISTORY_NIGHT_COUNT = 90;
 
 /** Fills the dates that have no night yet, and returns the number of nights that it added. */
-export async function loadHistory(services: Services): Promise<number> {
-  const nights = await storeGeneratedNights(services, { nightCount: HISTORY_NIGHT_COUNT });
+export async function loadHistory(
+  services: Services,
+  nightCount = HISTORY_NIGHT_COUNT,
+): Promise<number> {
+  const nights = await storeGeneratedNights(services, { nightCount });
   const random = new Random(1);
   const entries = nights.flatMap((night) => generateActionLog(night, random));
   await services.database.write((transaction) => insertRows(transaction, actionLogTable, entries));

@@ -4,7 +4,8 @@ import type { Snapshot } from './persistence/snapshot-storage';
 import { readWorld } from './persistence/world';
 import type { Simulator } from './simulator';
 import type { FormatterOptions } from '../../src/domain/format/formatter';
-import type { StageObservation } from '../../src/domain/sleep/live-stage';
+import { isObservationFresh, type StageObservation } from '../../src/domain/sleep/live-stage';
+import type { ActiveNight } from '../../src/domain/sleep/night';
 import { MINUTE_MS } from '../../src/domain/time/duration';
 import type { Timestamp } from '../../src/domain/time/timestamp';
 import type { NotificationContent } from '../../src/platform/notifier';
@@ -34,7 +35,7 @@ export interface SimulatorState extends Snapshot {
   watchAlarmPhase: FakeWatchAlarm['phase'];
   isWatchWaitingForPhone: boolean;
   isSetUp: boolean;
-  isNightActive: boolean;
+  night: ActiveNight | null;
   liveStage: Pick<StageObservation, 'stage' | 'source'> | null;
 }
 
@@ -68,8 +69,12 @@ export function readSimulatorState(simulator: Simulator): SimulatorState {
     watchAlarmPhase: watch.app.alarm.phase,
     isWatchWaitingForPhone: watch.app.hasUnacknowledgedCommand(),
     isSetUp: settings?.isOnboarded === true && recipeCount > 0,
-    isNightActive: simulator.isNightActive(),
-    liveStage: observation ? { stage: observation.stage, source: observation.source } : null,
+    night: services?.nightController.store.getState().night ?? null,
+    // A suspended app does not expire its observation.
+    liveStage:
+      observation && isObservationFresh(observation, clock.now())
+        ? { stage: observation.stage, source: observation.source }
+        : null,
   };
 }
 

@@ -79,7 +79,10 @@ export class Simulator {
   async runAction(action: () => unknown): Promise<void> {
     this.showNotice(null);
     try {
-      await action();
+      const result = action();
+      // An unlock shows at once, although the app may then catch up for seconds.
+      this.publishState();
+      await result;
     } catch (error) {
       this.showError(error);
     }

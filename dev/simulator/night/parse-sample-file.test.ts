@@ -79,8 +79,8 @@ describe('ISO times', () => {
     expect(listSpans([sample])[0][0]).toBe(parseTime('02:10'));
   });
 
-  it('reads a time in UTC in the zone of its scenario', () => {
-    const sleepSamples = [createSample('2020-06-01T17:10:00Z', '2020-06-01T17:41:00Z')];
+  it('reads a time with any offset in the zone of its scenario', () => {
+    const sleepSamples = [createSample('2020-06-01T22:40:00+05:30', '2020-06-01T17:41:00Z')];
 
     expect(listSpans({ timeZone: 'Asia/Tokyo', health: { sleepSamples } })[0][0]).toBe(
       parseTime('02:10'),

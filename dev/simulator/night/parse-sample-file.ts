@@ -83,14 +83,11 @@ function readWallClockSamples(list: SampleList, phoneZone: TimeZone): Result<Fil
   if (typeof firstStart !== 'string' || !ISO_DATE_PATTERN.test(firstStart)) {
     return validateSamples(list, timeOfDaySampleSchema).map(unwrapDays);
   }
-  // A time in UTC does not tell the sleeper's zone.
   const getOffsetMin = Result.fromThrowable(
     (at: Timestamp) =>
-      getWrittenOffsetMin(firstStart) ??
-      (typeof list.timeZoneId === 'string'
-        ? createTimeZone(list.timeZoneId)
-        : phoneZone
-      ).getUtcOffsetMin(at),
+      typeof list.timeZoneId === 'string'
+        ? createTimeZone(list.timeZoneId).getUtcOffsetMin(at)
+        : (getWrittenOffsetMin(firstStart) ?? phoneZone.getUtcOffsetMin(at)),
     () => 'timeZone: must be an IANA time zone, such as America/New_York',
   );
   return validateSamples(list, isoSampleSchema).andThen((samples) =>

@@ -9,6 +9,7 @@ import { type HealthDelivery, listHealthDeliveries } from '../../replay/schedule
 
 /** A real watch writes its stages a median of 7.5 min after waking. */
 const MORNING_BATCH_DELAY_MS = 7.5 * MINUTE_MS;
+const FINAL_RAMP_MS = 3 * MINUTE_MS;
 
 export interface PlaybackPlan {
   title: string;
@@ -35,6 +36,8 @@ export function planSampleFile(
   sleepSamples: ScenarioHealth['sleepSamples'],
 ): PlaybackPlan {
   const deliveries = listHealthDeliveries({ sleepSamples });
+  // An empty delivery keeps playback running through the ramp that the last sample fires.
+  deliveries.push({ at: (deliveries.at(-1)?.at ?? 0) + FINAL_RAMP_MS, samples: [] });
   const segments = sleepSamples.flatMap(({ stage, start, end }) =>
     stage === 'inBed' ? [] : { stage, startAt: start, endAt: end },
   );

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ActivityCard } from './ActivityCard';
@@ -18,6 +18,7 @@ import { IconButton } from '../../../src/ui/IconButton';
 import { SegmentedControl } from '../../../src/ui/SegmentedControl';
 import { Text } from '../../../src/ui/Text';
 import { colors, layout, spacing } from '../../../src/ui/theme';
+import { useSimulatorState } from '../use-simulator';
 
 const SECTIONS = {
   Night: NightControls,
@@ -43,6 +44,13 @@ interface SimulatorPanelProps {
 
 export function SimulatorPanel({ hasTwoColumns = false, onClose }: SimulatorPanelProps): ReactNode {
   const [sectionName, setSectionName] = useState<SectionName>('Night');
+  const scrollRef = useRef<ScrollView>(null);
+  const playedSegments = useSimulatorState(({ plan }) => plan?.segments);
+  // In one column, the control that starts a playback can be a screen below the bedroom.
+  useEffect(() => {
+    if (playedSegments) scrollRef.current?.scrollTo({ y: 0 });
+  }, [playedSegments]);
+
   const Section = SECTIONS[sectionName];
   const sectionPicker = (
     <SegmentedControl
@@ -58,7 +66,11 @@ export function SimulatorPanel({ hasTwoColumns = false, onClose }: SimulatorPane
       <View role="region" aria-label="Simulator" style={styles.panel}>
         <View style={styles.column}>
           <PanelHeader onClose={onClose} />
-          <ScrollView showsVerticalScrollIndicator={false} contentContainerStyle={styles.content}>
+          <ScrollView
+            ref={scrollRef}
+            showsVerticalScrollIndicator={false}
+            contentContainerStyle={styles.content}
+          >
             <PlaybackControl />
             <BedroomCard />
             <TimelineCard />

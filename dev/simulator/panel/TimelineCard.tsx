@@ -23,7 +23,9 @@ export function TimelineCard(): ReactNode {
         <ClockReadout />
         <StageReadout />
       </View>
-      {plan && <PlanChart title={plan.title} segments={plan.segments} />}
+      {plan && plan.segments.length > 0 && (
+        <PlanChart title={plan.title} segments={plan.segments} />
+      )}
     </Card>
   );
 }
@@ -43,7 +45,7 @@ function ClockReadout(): ReactNode {
 
 function StageReadout(): ReactNode {
   const liveStage = useSimulatorState((state) => state.liveStage);
-  const isNightActive = useSimulatorState((state) => state.isNightActive);
+  const isNightActive = useSimulatorState(({ night }) => night !== null);
   const placeholder = isNightActive ? 'Unknown' : 'No night';
   return (
     <View accessible>

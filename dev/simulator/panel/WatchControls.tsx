@@ -18,7 +18,7 @@ export function WatchControls(): ReactNode {
   const watchApp = phone.watch.app;
   const status = useSimulatorState(describeWatch);
   const isDead = useSimulatorState(({ world }) => world.isWatchDead);
-  const isNightActive = useSimulatorState((state) => state.isNightActive);
+  const isNightActive = useSimulatorState(({ night }) => night !== null);
   const alarmPhase = useSimulatorState((state) => state.watchAlarmPhase);
   const isRinging = !isDead && alarmPhase === 'ringing';
   const isSnoozed = !isDead && alarmPhase === 'snoozed';

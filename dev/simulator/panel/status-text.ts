@@ -1,3 +1,4 @@
+import { isSubscribed } from '../../../src/domain/subscription/entitlement';
 import { PLAYBACK_SPEEDS } from '../night/night-player';
 import type { SimulatorState } from '../simulator-state';
 
@@ -5,7 +6,7 @@ import type { SimulatorState } from '../simulator-state';
 export function describePlayback(state: SimulatorState): string {
   switch (state.playbackPhase) {
     case 'sleeping':
-      return `Playing at ${PLAYBACK_SPEEDS.sleeping}×. ${describeStageSource(state)}`;
+      return `Playing at ${PLAYBACK_SPEEDS.sleeping}×. ${describeNight(state)}`;
     case 'ramping':
       return `Slowed to ${PLAYBACK_SPEEDS.ramping}× while the room changes, one small step at a time.`;
     case 'ringing':
@@ -21,7 +22,10 @@ export function describePlayback(state: SimulatorState): string {
   }
 }
 
-function describeStageSource({ screen, plan, world }: SimulatorState): string {
+function describeNight({ night, plan, screen, world }: SimulatorState): string {
+  if (night?.isAway) return 'Away tonight is on, so the app leaves the room alone.';
+  if (night && !isSubscribed(night.entitlement))
+    return 'No recipe runs without a subscription. Set one under Store for the next night.';
   if (screen !== 'app') return 'The app is not on screen, so only a home hub can change the room.';
   if (world.isHealthDenied) return 'Health access is denied, so no stage or heart rate arrives.';
   if (!plan?.signalSource) return 'Each sample of the file reaches Health as it ends.';
@@ -29,12 +33,14 @@ function describeStageSource({ screen, plan, world }: SimulatorState): string {
   return 'The watch sends heart rate and motion, and the app estimates the stage.';
 }
 
-function describeIdlePlayback({ isSetUp, isNightActive }: SimulatorState): string {
+function describeIdlePlayback({ isSetUp, night, screen }: SimulatorState): string {
   if (!isSetUp)
     return 'Skips onboarding, maps the devices, starts a trial, and adds the starter recipes and an alarm.';
-  if (isNightActive)
+  if (night && screen !== 'app')
+    return 'The app is not on screen. Open it, and it catches up with the night.';
+  if (night)
     return 'A night is running without a sleeper. Play one, inject a stage, or end the night in the app.';
-  return 'Plays a generated night in about a minute, and stops at the alarm.';
+  return 'Plays a generated night in a minute or two, and stops at the alarm.';
 }
 
 export function describeWatch(state: SimulatorState): string {
@@ -42,5 +48,5 @@ export function describeWatch(state: SimulatorState): string {
   if (state.watchAlarmPhase === 'ringing') return 'Ringing';
   if (state.watchAlarmPhase === 'snoozed') return 'Snoozed';
   if (state.isWatchWaitingForPhone) return 'Open Sleep Home on iPhone';
-  return state.isNightActive ? 'Tracking the night' : 'Connected';
+  return state.night ? 'Tracking the night' : 'Connected';
 }

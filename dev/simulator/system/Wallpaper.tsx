@@ -12,7 +12,7 @@ const WALLPAPER_COLORS = ['#03080F', '#0A2233', '#16434F'] as const;
 export function Wallpaper({ label, children }: PropsWithChildren<{ label: string }>): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <View role="region" aria-label={label} accessibilityViewIsModal style={StyleSheet.absoluteFill}>
+    <View role="region" aria-label={label} style={StyleSheet.absoluteFill}>
       <LinearGradient
         colors={WALLPAPER_COLORS}
         style={[
