@@ -4,6 +4,7 @@ import { FakeWatchAlarm } from './fake-watch-alarm';
 import { BACKGROUND_REFRESH_INTERVAL_SEC, FakeWatchSensors } from './fake-watch-sensors';
 import type { FakeWatchTransport } from './fake-watch-transport';
 import type { VirtualClock } from './virtual-clock';
+import { HOUR_MS } from '../../src/domain/time/duration';
 import type { Timestamp } from '../../src/domain/time/timestamp';
 import type { WatchContext } from '../../src/domain/watch/watch-context';
 import {
@@ -12,6 +13,8 @@ import {
   type WatchMessage,
   type WatchSignals,
 } from '../../src/domain/watch/watch-message';
+
+const MAX_NIGHT_LENGTH_MS = 16 * HOUR_MS;
 
 /** `active` is on screen. `dead` is a watch with an empty battery. */
 export type WatchAppState = 'not_running' | 'active' | 'background' | 'dead';
@@ -95,7 +98,8 @@ export class FakeWatchApp {
 
   endNight({ skipAlarm }: { skipAlarm: boolean }): void {
     this.endedNightStartAt = this.context?.night?.startAt ?? null;
-    this.sendCommand('endNight', skipAlarm ? this.alarm.dismissAlarm() : null);
+    const isSkipped = skipAlarm && this.hasSkippableAlarm();
+    this.sendCommand('endNight', isSkipped ? this.alarm.dismissAlarm() : null);
   }
 
   toggleNightLight(): void {
@@ -114,6 +118,12 @@ export class FakeWatchApp {
     if (this.alarm.phase !== 'ringing') return;
     this.alarm.snoozeRinging();
     this.sendCommand('snoozeAlarm');
+  }
+
+  /** `WatchState.skippableAlarm`: the night's own alarm, never a later morning's. */
+  private hasSkippableAlarm(): boolean {
+    if (!this.context?.night || !this.context.alarm || this.alarm.phase === 'idle') return false;
+    return this.context.alarm.targetAt < this.context.night.startAt + MAX_NIGHT_LENGTH_MS;
   }
 
   private isRunning(): boolean {

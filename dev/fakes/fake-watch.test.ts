@@ -1,3 +1,4 @@
+import { HOUR_MS } from '../../src/domain/time/duration';
 import { parseTime } from '../testing/test-phone';
 import { createContextContent, createWatchAlarm, launchWatchLink } from '../testing/watch-fixtures';
 
@@ -88,6 +89,17 @@ it.each([
   const result = await context.watchSession.sendHaptic();
 
   expect(result.isOk()).toBe(isOk);
+});
+
+it('does not skip an alarm that is 16 h after the start of the night', async () => {
+  const { phone, watchLink } = await prepareAlarm();
+  const alarm = createWatchAlarm();
+  const night = { startAt: alarm.targetAt - 16 * HOUR_MS, observation: null };
+  await watchLink.publishContext(createContextContent({ alarm, night }));
+
+  phone.watch.app.endNight({ skipAlarm: true });
+
+  expect(phone.watch.app.alarm.phase).toBe('scheduled');
 });
 
 it('passes Stop to the native side while the phone app is terminated', async () => {
