@@ -1,5 +1,5 @@
 import { createNanoEvents } from 'nanoevents';
-import { ResultAsync } from 'neverthrow';
+import { ok, ResultAsync } from 'neverthrow';
 
 import type { FileSharer, SharedFile } from '../../src/platform/file-sharer';
 import type { PlatformError, PlatformResult } from '../../src/platform/platform-result';
@@ -23,5 +23,10 @@ export class FakeFileSharer implements FileSharer {
       this.lastSharedFile = { name, text: chunks.join('') };
       this.events.emit('share', this.lastSharedFile);
     });
+  }
+
+  deleteSharedFile(): PlatformResult {
+    this.lastSharedFile = null;
+    return Promise.resolve(ok());
   }
 }

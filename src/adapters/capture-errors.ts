@@ -3,7 +3,7 @@ import { err, ok } from 'neverthrow';
 import { PLATFORM_ERROR_CODES, type PlatformResult } from '../platform/platform-result';
 
 /** Converts a rejection to an error result. An error without a known `code` is `failed`. */
-export async function captureErrors<T>(operation: () => Promise<T>): PlatformResult<T> {
+export async function captureErrors<T>(operation: () => T | Promise<T>): PlatformResult<T> {
   try {
     return ok(await operation());
   } catch (error) {

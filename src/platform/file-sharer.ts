@@ -7,6 +7,8 @@ export interface SharedFile {
 }
 
 export interface FileSharer {
-  /** Writes a temporary file, opens the share sheet and deletes the file afterwards. */
+  /** Writes a temporary file in place of the previous one, and opens the share sheet. */
   shareFile(file: SharedFile): PlatformResult;
+  /** Succeeds when there is no such file. */
+  deleteSharedFile(): PlatformResult;
 }

@@ -43,6 +43,15 @@ describe('launch', () => {
     expect(app.runtime.store.getState().status).toBe('ready');
   });
 
+  it('deletes the file of an earlier export', async () => {
+    const app = await createTestApp();
+    await app.services.dataExporter.exportData('csv');
+
+    await app.launchApp();
+
+    expect(app.phone.fileSharer.lastSharedFile).toBeNull();
+  });
+
   it('resumes a night on a full disk', async () => {
     const app = await createAppDuringNight();
     app.phone.storage.isDiskFull = true;
@@ -82,6 +91,15 @@ describe('deleteAllData', () => {
     await app.runtime.deleteAllData();
 
     expect(app.phone.hub.scenes).toEqual([]);
+  });
+
+  it('removes the exported file', async () => {
+    const app = await createTestApp();
+    await app.services.dataExporter.exportData('csv');
+
+    await app.runtime.deleteAllData();
+
+    expect(app.phone.fileSharer.lastSharedFile).toBeNull();
   });
 
   it('restores the subscription without a prompt', async () => {

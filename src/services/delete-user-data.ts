@@ -11,6 +11,7 @@ export async function deleteUserData(services: Services): Promise<void> {
     () => services.soundPlayer.removeExternalData(),
     () => services.widgetPublisher.removeExternalData(),
     () => services.bedtimeReminders.removeExternalData(),
+    () => services.dataExporter.removeExternalData(),
   ];
   for (const removeData of externalRemovals) {
     await tasks.runGuarded('data_removal_failed', removeData);

@@ -16,6 +16,7 @@ export async function startServices(services: Services): Promise<void> {
   services.startNightShortcut.start();
   services.widgetPublisher.start();
   services.bedtimeReminders.start();
+  await services.dataExporter.removeExternalData();
 }
 
 async function loadStoredState(services: Services): Promise<void> {

@@ -8,11 +8,11 @@ let mockSharedFile;
 jest.mock('expo-file-system', () => ({
   Paths: { cache: 'cache' },
   Directory: class {
-    create = () => undefined;
+    exists = mockFiles.size > 0;
     delete = () => mockFiles.clear();
   },
   File: class {
-    constructor(_directory, name) {
+    constructor(_cacheDirectory, _directoryName, name) {
       this.uri = name;
     }
     create = () => mockFiles.set(this.uri, '');
@@ -28,13 +28,29 @@ beforeEach(() => {
   mockSharedFile = null;
 });
 
-it('shares all chunks as one file, and then deletes it', async () => {
+it('shares all chunks as one file', async () => {
   const writeContent = async (appendText) =>
     ['a,b\r\n', '1,2\r\n'].forEach((text) => appendText(text));
 
   await iosFileSharer.shareFile({ name: 'nights.csv', writeContent });
 
   expect(mockSharedFile).toEqual({ uri: 'nights.csv', text: 'a,b\r\n1,2\r\n' });
+});
+
+it('keeps only the latest file, for a share sheet that is still open', async () => {
+  const writeContent = async () => undefined;
+
+  await iosFileSharer.shareFile({ name: 'first.csv', writeContent });
+  await iosFileSharer.shareFile({ name: 'second.csv', writeContent });
+
+  expect([...mockFiles.keys()]).toEqual(['second.csv']);
+});
+
+it('deletes the shared file on request', async () => {
+  await iosFileSharer.shareFile({ name: 'nights.csv', writeContent: async () => undefined });
+
+  await iosFileSharer.deleteSharedFile();
+
   expect(mockFiles.size).toBe(0);
 });
 

@@ -7,19 +7,27 @@ import { captureErrors } from '../capture-errors';
 const DIRECTORY_NAME = 'shared-files';
 
 export const iosFileSharer: FileSharer = {
-  shareFile: (file) => captureErrors(() => shareTemporaryFile(file)),
+  // `shareAsync` also resolves when the user cancels one destination. The sheet then stays open,
+  // and the next destination still needs the file.
+  shareFile: (file) => captureErrors(async () => shareAsync(await writeFile(file))),
+  deleteSharedFile: () => captureErrors(deleteDirectory),
 };
 
-async function shareTemporaryFile({ name, writeContent }: SharedFile): Promise<void> {
-  const directory = new Directory(Paths.cache, DIRECTORY_NAME);
-  directory.create({ idempotent: true });
+/** Returns the file's URI. */
+async function writeFile({ name, writeContent }: SharedFile): Promise<string> {
+  deleteDirectory();
+  const file = new File(Paths.cache, DIRECTORY_NAME, name);
+  file.create({ intermediates: true });
   try {
-    const file = new File(directory, name);
-    file.create({ overwrite: true });
     await writeContent((text) => file.write(text, { append: true }));
-    await shareAsync(file.uri);
-  } finally {
-    // Also removes a file that was left by a termination with the share sheet open.
-    directory.delete();
+  } catch (error) {
+    deleteDirectory();
+    throw error;
   }
+  return file.uri;
+}
+
+function deleteDirectory(): void {
+  const directory = new Directory(Paths.cache, DIRECTORY_NAME);
+  if (directory.exists) directory.delete();
 }

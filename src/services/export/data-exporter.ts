@@ -20,7 +20,10 @@ const ROWS_PER_PAGE = 1000;
 /** Writes an export page by page, so that its memory does not grow with the history. */
 export class DataExporter {
   constructor(
-    private readonly dependencies: Pick<ServiceContext, 'clock' | 'database' | 'fileSharer'>,
+    private readonly dependencies: Pick<
+      ServiceContext,
+      'clock' | 'database' | 'errorReporter' | 'fileSharer'
+    >,
   ) {}
 
   /** Opens the share sheet with every table as JSON, or with the nights as CSV. */
@@ -32,6 +35,13 @@ export class DataExporter {
       writeContent: (appendText) =>
         format === 'json' ? this.writeJson(appendText) : this.writeCsv(appendText),
     });
+  }
+
+  /** Deletes the file of the last export. */
+  async removeExternalData(): Promise<void> {
+    const { errorReporter, fileSharer } = this.dependencies;
+    const result = await fileSharer.deleteSharedFile();
+    if (result.isErr()) errorReporter.reportError('data_removal_failed', result.error);
   }
 
   private async writeJson(appendText: AppendText): Promise<void> {
