@@ -13,6 +13,7 @@ import { AppRuntime } from '../../src/services/app-runtime';
 import type { Services } from '../../src/services/create-services';
 import { addSampleDevices } from '../fakes/sample-home';
 import { SimulatedPhone } from '../fakes/simulated-phone';
+import type { StoreNightsOptions } from '../generators/store-generated-nights';
 import { loadHistory } from '../simulator/load-history';
 
 const DATABASE_FILE_NAME = 'sleep-home-dev.db';
@@ -104,8 +105,8 @@ export class DevSession {
   }
 
   /** Stores generated nights with device logs, far faster than an import. */
-  async loadHistory(nightCount: number): Promise<void> {
-    await loadHistory(this.services, nightCount);
+  async loadHistory(options: StoreNightsOptions): Promise<void> {
+    await loadHistory(this.services, options);
   }
 
   setClockSpeed(clockSpeed: number): void {

@@ -1,13 +1,16 @@
-import type { SQLiteInsertValue, SQLiteTable } from 'drizzle-orm/sqlite-core';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { Transaction } from '../../src/database/database';
-import { splitIntoBatches } from '../../src/database/split-into-batches';
+import { selectJsonRows } from '../../src/database/select-json-rows';
 
-/** Batches rows across nights. In a browser, each statement is several round trips to a worker. */
+/** One statement for all nights. In a browser, each one is several round trips to a worker. */
 export async function insertRows<Table extends SQLiteTable>(
   transaction: Transaction,
   table: Table,
-  rows: readonly SQLiteInsertValue<Table>[],
+  rows: readonly Table['$inferSelect'][],
 ): Promise<void> {
-  for (const batch of splitIntoBatches(rows)) await transaction.insert(table).values(batch);
+  await transaction
+    .insert(table)
+    .select(selectJsonRows(table))
+    .run({ rowsJson: JSON.stringify(rows) });
 }

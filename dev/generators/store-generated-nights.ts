@@ -68,7 +68,11 @@ export async function storeGeneratedNights(
     nights.push(Object.assign(night, calculateSleepScore(night, calculateBaselines(nights))));
   }
   await database.write(async (transaction) => {
-    await insertRows(transaction, nightsTable, nights);
+    await insertRows(
+      transaction,
+      nightsTable,
+      nights.map((night) => ({ ...night, hasStaleBiometrics: false })),
+    );
     await storeDetails(
       transaction,
       records.slice(Math.max(0, records.length - detailedNightCount)),

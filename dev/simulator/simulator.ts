@@ -1,4 +1,5 @@
 import { dequal } from 'dequal';
+import { sql } from 'drizzle-orm';
 import { reloadAppAsync } from 'expo';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
@@ -14,6 +15,7 @@ import { restoreWorld } from './persistence/world';
 import { saveSharedFile } from './save-shared-file';
 import { setUpPhone } from './set-up-phone';
 import { readSimulatorState, type SimulatorState } from './simulator-state';
+import type { Database } from '../../src/database/database';
 import type { Timestamp } from '../../src/domain/time/timestamp';
 import type { DevSession } from '../entry/dev-session';
 import type { SimulatedPhone } from '../fakes/simulated-phone';
@@ -68,6 +70,7 @@ export class Simulator {
     // A second browser tab cannot open the database, and must not replace the first one's snapshot.
     this.isSaving = session.isReady();
     this.saveState(true);
+    if (session.isReady()) await disableDiskSync(session.services.database);
   }
 
   isNightActive(): boolean {
@@ -150,4 +153,10 @@ export class Simulator {
     const message = error instanceof Error ? error.message : String(error);
     this.showNotice({ message, isError: true });
   }
+}
+
+/** Waiting for the disk is most of a commit's cost. Only a power loss needs it, a reload does not. */
+async function disableDiskSync(database: Database): Promise<void> {
+  // SQLite refuses this pragma inside a transaction, which `write` would open.
+  await database.read((transaction) => transaction.run(sql`pragma synchronous = off`));
 }

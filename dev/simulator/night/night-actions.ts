@@ -1,6 +1,7 @@
 import { getFirstStart, parseSampleFile } from './parse-sample-file';
 import { planGeneratedNight, planSampleFile } from './playback-plan';
 import type { SleepStage } from '../../../src/domain/sleep/stages';
+import { EPOCH_MS } from '../../../src/domain/staging/epoch';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../src/domain/time/duration';
 import {
   addDays,
@@ -11,7 +12,6 @@ import {
 import type { Timestamp } from '../../../src/domain/time/timestamp';
 import type { TextFile } from '../../fakes/fake-file-sharer';
 import type { VirtualClock } from '../../fakes/virtual-clock';
-import { EPOCH_MS } from '../../../src/domain/staging/epoch';
 import { openOnboardedApp } from '../set-up-app';
 import type { Simulator } from '../simulator';
 

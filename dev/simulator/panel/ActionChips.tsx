@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip, type ChipProps } from '../../../src/ui/Chip';
-import { spacing } from '../../../src/ui/theme';
 import { useSimulator } from '../use-simulator';
 
 interface Action extends ChipProps {

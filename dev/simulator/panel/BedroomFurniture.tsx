@@ -15,7 +15,7 @@ export function BedroomFurniture(): ReactNode {
         </LinearGradient>
       </Defs>
       <Path d="M0 0h360v200h-360z M232 36h94v80h-94z" fillRule="evenodd" fill={`url(#${wallId})`} />
-      <Rect y={182} width={360} height={18} fill={sceneColors.floor} />
+      <Rect transform="translate(0 182)" width={360} height={18} fill={sceneColors.floor} />
       <WindowFrame />
       <Nightstand />
       <Bed />
@@ -42,7 +42,13 @@ function WindowFrame(): ReactNode {
         stroke={sceneColors.curtainFold}
         strokeWidth={2}
       />
-      <Rect x={211} y={26} width={136} height={3} rx={1.5} fill={sceneColors.windowFrame} />
+      <Rect
+        transform="translate(211 26)"
+        width={136}
+        height={3}
+        rx={1.5}
+        fill={sceneColors.windowFrame}
+      />
     </G>
   );
 }
@@ -51,8 +57,20 @@ function Nightstand(): ReactNode {
   return (
     <G fill={sceneColors.furniture}>
       <Path d="M35 149h50v27h-4v12h-3v-12h-36v12h-3v-12h-4z" />
-      <Rect x={31} y={146} width={58} height={4} rx={2} fill={sceneColors.furnitureEdge} />
-      <Rect x={54} y={161} width={12} height={2.5} rx={1.25} fill={sceneColors.lampOff} />
+      <Rect
+        transform="translate(31 146)"
+        width={58}
+        height={4}
+        rx={2}
+        fill={sceneColors.furnitureEdge}
+      />
+      <Rect
+        transform="translate(54 161)"
+        width={12}
+        height={2.5}
+        rx={1.25}
+        fill={sceneColors.lampOff}
+      />
     </G>
   );
 }
@@ -60,10 +78,23 @@ function Nightstand(): ReactNode {
 function Bed(): ReactNode {
   return (
     <G>
-      <Rect x={98} y={112} width={9} height={78} rx={4.5} fill={sceneColors.furnitureEdge} />
-      <Rect x={105} y={166} width={188} height={13} fill={sceneColors.furniture} />
-      <Rect x={107} y={150} width={184} height={17} rx={5} fill={sceneColors.linen} opacity={0.8} />
-      <Rect x={109} y={138} width={44} height={14} rx={7} fill={sceneColors.linen} />
+      <Rect
+        transform="translate(98 112)"
+        width={9}
+        height={78}
+        rx={4.5}
+        fill={sceneColors.furnitureEdge}
+      />
+      <Rect transform="translate(105 166)" width={188} height={13} fill={sceneColors.furniture} />
+      <Rect
+        transform="translate(107 150)"
+        width={184}
+        height={17}
+        rx={5}
+        fill={sceneColors.linen}
+        opacity={0.8}
+      />
+      <Rect transform="translate(109 138)" width={44} height={14} rx={7} fill={sceneColors.linen} />
       <Circle cx={134} cy={134} r={11.5} fill={sceneColors.hair} />
       <Circle cx={138} cy={134.5} r={9} fill={sceneColors.skin} />
       <Path
@@ -72,7 +103,13 @@ function Bed(): ReactNode {
       />
       <Path d="M160 172v-14c34 8 80-6 131 2v12z" fill={sceneColors.blanketShade} />
       <Path d="M145 172v-28c0-12 9-18 20-17.6-5 6-6 13-6 20v25.6z" fill={sceneColors.linen} />
-      <Rect x={289} y={148} width={8} height={42} rx={4} fill={sceneColors.furnitureEdge} />
+      <Rect
+        transform="translate(289 148)"
+        width={8}
+        height={42}
+        rx={4}
+        fill={sceneColors.furnitureEdge}
+      />
     </G>
   );
 }

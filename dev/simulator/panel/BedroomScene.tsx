@@ -76,8 +76,14 @@ function Lights(): ReactNode {
       )}
       {lampLevel !== null && (
         <G>
-          <Rect x={58.5} y={124} width={3} height={20} fill={sceneColors.lampOff} />
-          <Rect x={50} y={142} width={20} height={4} rx={2} fill={sceneColors.lampOff} />
+          <Rect transform="translate(58.5 124)" width={3} height={20} fill={sceneColors.lampOff} />
+          <Rect
+            transform="translate(50 142)"
+            width={20}
+            height={4}
+            rx={2}
+            fill={sceneColors.lampOff}
+          />
           <Path d={LAMP_SHADE_PATH} fill={sceneColors.lampOff} />
           <G testID="lamp-glow" opacity={getGlowOpacity(lampLevel)}>
             <Circle cx={60} cy={114} r={80 + 130 * lampLevel} fill={`url(#${glowId})`} />

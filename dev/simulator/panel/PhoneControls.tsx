@@ -7,8 +7,8 @@ import type { ReactNode } from 'react';
 import { AccessSwitches } from './AccessSwitches';
 import { ActionChips } from './ActionChips';
 import { ControlGroup } from './ControlGroup';
-import { getDeviceTimeZone } from '../../entry/device-time-zone';
 import { SegmentedControl } from '../../../src/ui/SegmentedControl';
+import { getDeviceTimeZone } from '../../entry/device-time-zone';
 import { findTravelZone, TRAVEL_ZONES } from '../travel-zones';
 import { useSimulator, useSimulatorState } from '../use-simulator';
 

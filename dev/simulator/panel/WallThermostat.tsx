@@ -24,8 +24,7 @@ export function WallThermostat(): ReactNode {
       />
       {celsius !== null && (
         <Text
-          x={186}
-          y={91.5}
+          transform="translate(186 91.5)"
           textAnchor="middle"
           fontSize={10}
           fontFamily={fontFamilies.medium}
