@@ -14,6 +14,6 @@ export function AccentFill(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  shadow: { borderRadius: radii.capsule, boxShadow: shadows.accent },
-  gradient: { flex: 1, borderRadius: radii.capsule, overflow: 'hidden' },
+  shadow: { borderRadius: radii.button, boxShadow: shadows.accent },
+  gradient: { flex: 1, borderRadius: radii.button, overflow: 'hidden' },
 });

@@ -18,6 +18,7 @@ const VARIANTS = {
 export interface ButtonProps extends Omit<TouchableProps, 'children'> {
   label: string;
   variant?: keyof typeof VARIANTS;
+  labelColor?: string;
   icon?: IconComponent;
   isLarge?: boolean;
   /** A pending `onPress` shows the spinner by itself. */
@@ -26,7 +27,8 @@ export interface ButtonProps extends Omit<TouchableProps, 'children'> {
 
 export function Button({
   label,
-  variant = 'primary',
+  variant: enabledVariant = 'primary',
+  labelColor,
   icon,
   isLarge = false,
   isLoading = false,
@@ -36,7 +38,10 @@ export function Button({
 }: ButtonProps): ReactNode {
   const { isPending, handlePress } = useSinglePress(isLoading ? undefined : onPress);
   const isBusy = isLoading || isPending;
-  const { color, textVariant, minHeight } = VARIANTS[variant];
+  // Dimmed amber would be a muddy brown.
+  const variant = props.disabled && enabledVariant === 'primary' ? 'secondary' : enabledVariant;
+  const { color: variantColor, textVariant, minHeight } = VARIANTS[variant];
+  const color = labelColor ?? variantColor;
 
   return (
     <Touchable
@@ -68,7 +73,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
-    borderRadius: radii.capsule,
+    borderRadius: radii.button,
   },
   secondary: { backgroundColor: colors.buttonSecondary },
   content: {

@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
     gap: 6,
     paddingHorizontal: 14,
     paddingVertical: spacing.xxs,
-    borderRadius: radii.capsule,
+    borderRadius: radii.button,
     borderWidth: 1,
   },
   label: { flexShrink: 1 },

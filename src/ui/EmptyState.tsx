@@ -52,6 +52,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.md,
   },
   artwork: { width: '100%', marginBottom: spacing.xs },
-  message: { maxWidth: 320 },
+  message: { maxWidth: 344 },
   actions: { maxWidth: '100%', gap: spacing.xs, marginTop: spacing.md },
 });

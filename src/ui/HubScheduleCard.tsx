@@ -47,9 +47,8 @@ export function HubScheduleCard({
       <Separator style={styles.separator} />
       {problem === null ? (
         <Text variant="note">
-          Recipes need Sleep Home open on your iPhone. When it isn’t, your home hub{' '}
-          {isEnabled ? 'runs' : 'can run'} them once, at your usual times. It skips Awake recipes,
-          and never dims or turns on a light before your wake window.
+          Your hub {isEnabled ? 'runs' : 'can run'} each recipe once, at your usual times. It skips
+          Awake recipes, and lights only go off until your wake window.
         </Text>
       ) : (
         <IconLabel

@@ -3,7 +3,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
-import { colors, type TextVariant, typography } from './theme';
+import { colors, getMaxFontScale, type TextVariant, typography } from './theme';
 
 interface IconLabelProps {
   icon: IconComponent;
@@ -12,6 +12,7 @@ interface IconLabelProps {
   color?: string;
   iconColor?: string;
   isCentered?: boolean;
+  maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -23,12 +24,18 @@ export function IconLabel({
   color = colors.secondary,
   iconColor = color,
   isCentered = false,
+  maxFontSizeMultiplier = getMaxFontScale(variant),
   style,
 }: IconLabelProps): ReactNode {
   return (
     <View style={[styles.row, isCentered && styles.centered, style]}>
       <Icon icon={icon} color={iconColor} size={typography[variant].fontSize + 2} />
-      <Text variant={variant} color={color} style={styles.text}>
+      <Text
+        variant={variant}
+        color={color}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={styles.text}
+      >
         {children}
       </Text>
     </View>

@@ -38,7 +38,7 @@ export function ListRow({
       {icon && <Icon icon={icon} color={color} />}
       {leading}
       <View style={styles.body}>
-        <View style={styles.labels}>
+        <View style={[styles.labels, subtitle === undefined && styles.titleOnly]}>
           <Text variant="rowTitle" color={color}>
             {title}
           </Text>
@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingVertical: 6,
   },
-  // With large text, a value or control that needs over half of the row moves below the labels.
+  // With large text, a value or control that leaves the labels too little room moves below them.
   body: {
     flex: 1,
     flexDirection: 'row',
@@ -83,7 +83,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.xs,
   },
-  labels: { flexGrow: 1, flexBasis: '50%', paddingVertical: 7 },
+  labels: { flexGrow: 1, flexBasis: '60%', paddingVertical: 7 },
+  titleOnly: { flexBasis: 'auto', flexShrink: 1 },
   value: { flexShrink: 1 },
   chevron: { marginLeft: -spacing.xs },
 });

@@ -9,7 +9,7 @@ export function LoadingState({ label }: { label: string }): ReactNode {
     <View accessible role="progressbar" aria-label={label} aria-busy style={styles.container}>
       <ActivityIndicator aria-hidden color={colors.secondary} />
       <Text variant="secondary" align="center">
-        {label}
+        {label}…
       </Text>
     </View>
   );

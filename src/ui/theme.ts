@@ -176,7 +176,8 @@ export const sizes = {
   iconStroke: 1.7,
 };
 
-export const radii = { capsule: 999, sheet: 36, card: 24, tile: 20, field: 14 };
+/** `button` is a capsule for one line of text, and a rounded rectangle when large text wraps. */
+export const radii = { capsule: 999, button: 34, sheet: 36, card: 24, tile: 20, field: 14 };
 
 export const motion = {
   easingCurve: [0.2, 0, 0, 1],

@@ -8,6 +8,7 @@ import { useRunAction } from '../../state/use-run-action';
 import { useServices } from '../../state/use-services';
 import { AccessNotice } from '../../ui/AccessNotice';
 import { Artwork } from '../../ui/Artwork';
+import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { ErrorState } from '../../ui/ErrorState';
 import { LoadingState } from '../../ui/LoadingState';
@@ -63,7 +64,7 @@ export function DevicesScreen(): ReactNode {
   return (
     <Screen>
       {header}
-      {status === 'loading' && <LoadingState label="Looking for your devices…" />}
+      {status === 'loading' && <LoadingState label="Looking for your devices" />}
       {status === 'failed' && (
         <ErrorState
           title={LOAD_FAILURE_TITLE}
@@ -76,7 +77,9 @@ export function DevicesScreen(): ReactNode {
           artwork="empty-devices"
           title="No compatible devices found."
           message="Add them in the Home app."
-        />
+        >
+          <Button label="Check again" variant="secondary" onPress={retryLoad} />
+        </EmptyState>
       )}
     </Screen>
   );
