@@ -6,8 +6,7 @@ import { Screen } from '../../ui/Screen';
 
 const DISK_FULL_TEXT = {
   title: 'Your iPhone’s storage is full',
-  message:
-    'Nothing was lost. Free up some space in Settings › General › iPhone Storage, then try again.',
+  message: 'Nothing was lost. Free up some space in Settings › General › iPhone Storage.',
 };
 
 const FAILURE_TEXT = {

@@ -12,7 +12,7 @@ export function NotFoundScreen(): ReactNode {
         isLarge
         artwork="empty-history"
         title="Nothing here"
-        message="That link doesn’t lead anywhere in Sleep Home."
+        message="That link doesn’t lead anywhere."
       >
         <Button label="Go to Tonight" onPress={() => router.dismissTo('/')} />
       </EmptyState>

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { useNavigation } from 'expo-router';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 
@@ -21,8 +21,10 @@ export function ScreenErrorBoundary({ children }: PropsWithChildren): ReactNode 
 }
 
 function RenderErrorScreen({ resetErrorBoundary }: FallbackProps): ReactNode {
+  // `router` still holds the previous state while a newly pushed screen first renders.
+  const navigation = useNavigation();
   return (
-    <Screen toolbar={router.canDismiss() && <Toolbar />}>
+    <Screen toolbar={navigation.canGoBack() && <Toolbar />}>
       <ErrorState
         title="Something went wrong"
         message="This screen couldn’t be shown. Your data and your alarm are not affected."

@@ -11,11 +11,7 @@ import { useScreenInsets } from '../../ui/use-screen-insets';
 
 /** As in iOS, the bar keeps its height, and a long press shows a label in large type. */
 const MAX_FONT_SCALE = 1.2;
-const FADE_COLORS = [
-  applyOpacity(colors.background, 0),
-  colors.background,
-  colors.background,
-] as const;
+const FADE_COLORS = [applyOpacity(colors.background, 0), colors.background] as const;
 
 export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): ReactNode {
   const { tabBarBottom } = useScreenInsets();
@@ -28,7 +24,7 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): R
 
   return (
     <View style={[styles.container, { paddingBottom: tabBarBottom }]}>
-      <LinearGradient colors={FADE_COLORS} style={StyleSheet.absoluteFill} />
+      <LinearGradient colors={FADE_COLORS} style={styles.fade} />
       <View role="tablist" style={styles.bar}>
         {state.routes.map((route, index) => {
           const { title, tabBarIcon } = descriptors[route.key]?.options ?? {};
@@ -67,8 +63,17 @@ const styles = StyleSheet.create({
     left: 0,
     right: 0,
     bottom: 0,
-    paddingTop: spacing.xs,
     paddingHorizontal: layout.screenMargin,
+    backgroundColor: colors.background,
+  },
+  // Scrolling content fades out before it reaches the bar.
+  fade: {
+    position: 'absolute',
+    top: -spacing.md,
+    left: 0,
+    right: 0,
+    height: spacing.md,
+    pointerEvents: 'none',
   },
   bar: {
     height: sizes.tabBar,
