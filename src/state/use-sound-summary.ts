@@ -1,3 +1,4 @@
+import AudioLines from 'lucide-react-native/icons/audio-lines';
 import { useStore } from 'zustand';
 
 import { useCurrentMinute } from './use-current-minute';
@@ -10,7 +11,7 @@ import { SOUND_ICONS } from '../ui/sound-icons';
 
 interface SoundSummary {
   icon: IconComponent;
-  /** "Rain · 45 min" with the time left, "Rain · On" without a timer, or "Rain · Off". */
+  /** "Rain · 45 min" with the time left, "Rain · On" without a timer, or "Play sound". */
   label: string;
   isPlaying: boolean;
 }
@@ -24,6 +25,6 @@ export function useSoundSummary(): SoundSummary {
 
   const playingText =
     stopAt === null ? 'On' : `${Math.max(1, Math.floor((stopAt - minuteStartAt) / MINUTE_MS))} min`;
-  const label = `${SOUND_LABELS[sound]} · ${isPlaying ? playingText : 'Off'}`;
-  return { icon: SOUND_ICONS[sound], label, isPlaying };
+  const label = isPlaying ? `${SOUND_LABELS[sound]} · ${playingText}` : 'Play sound';
+  return { icon: isPlaying ? SOUND_ICONS[sound] : AudioLines, label, isPlaying };
 }

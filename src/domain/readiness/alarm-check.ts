@@ -54,7 +54,7 @@ function checkSystemAlarm(alarm: AlarmReadiness, formatter: Formatter): CheckRes
   }
   return {
     status: 'ready',
-    title: 'The silent alarm is set on your watch',
+    title: 'Silent alarm set on your watch',
     detail: `If you haven’t stopped it by ${phoneTime}, your iPhone rings as a backup.`,
     summary: 'alarm set',
   };

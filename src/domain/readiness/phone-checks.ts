@@ -32,6 +32,6 @@ export function checkHealth({ hasHealthData }: ReadinessInput): CheckResult {
   return {
     status: 'ready',
     title: 'Health is connected',
-    detail: 'Your recorded stages and your score arrive after you wake.',
+    detail: 'Your score arrives after you wake.',
   };
 }

@@ -25,7 +25,7 @@ export function checkWatch({ watch }: ReadinessInput): CheckResult {
   return {
     status: 'ready',
     title: 'Sleep Home is on your watch',
-    detail: 'Wear it to bed. Your stage is estimated from its heart rate and motion.',
+    detail: 'Wear it to bed to estimate your stages.',
   };
 }
 
@@ -50,8 +50,8 @@ export function checkComplication({ watch }: ReadinessInput): CheckResult | null
   }
   return {
     status: 'ready',
-    title: 'The complication is on your watch face',
-    detail: 'It lets your watch report about every 15 minutes.',
+    title: 'Your watch face is set up',
+    detail: 'Your watch reports about every 15 min.',
   };
 }
 

@@ -81,7 +81,7 @@ function FixChip({ fix }: { fix: ReadinessFix }): ReactNode {
         />
       );
     case 'alarm':
-      return <Chip label="Open the alarm" onPress={() => router.navigate('/alarm')} />;
+      return <Chip label="Open Alarm" onPress={() => router.navigate('/alarm')} />;
     case 'devices':
       return <Chip label="Open Devices" onPress={() => router.dismissTo('/devices')} />;
   }

@@ -30,9 +30,12 @@ export function ReadinessSheet(): ReactNode {
   return (
     <Sheet title="Before you sleep">
       <Text variant="bodySerif">
-        Once the night starts, leave your iPhone open and charging. The bedside screen stays on,
-        almost black.
+        Leave your iPhone open and charging. Its&nbsp;screen stays on, almost black.
       </Text>
+      <CheckList
+        title="Needs attention"
+        checks={checks.filter(({ status }) => status === 'problem')}
+      />
       <Card style={styles.outcomes}>
         <ExplanationRow
           icon={Smartphone}
@@ -47,10 +50,6 @@ export function ReadinessSheet(): ReactNode {
           detail={describeLockedOutcome(readiness, formatter)}
         />
       </Card>
-      <CheckList
-        title="Needs attention"
-        checks={checks.filter(({ status }) => status === 'problem')}
-      />
       {canUseHub && <HubScheduleCard {...hubSchedule} style={styles.hub} />}
       <CheckList title="Your setup" checks={checks.filter(({ status }) => status !== 'problem')} />
     </Sheet>

@@ -15,7 +15,7 @@ import { TRIGGER_COLORS, TRIGGER_LABELS } from '../../ui/triggers';
 const ICON_SIZE = 34;
 const MAX_COLUMN_COUNT = 4;
 /** Four labels must fit one line of the narrowest phone. */
-const MAX_FONT_SCALE = 1.5;
+const MAX_FONT_SCALE = 1.4;
 
 interface RecipeTimelineProps {
   steps: readonly RecipeStep[];

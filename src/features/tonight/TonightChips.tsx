@@ -12,7 +12,7 @@ import { useServices } from '../../state/use-services';
 import { useSoundSummary } from '../../state/use-sound-summary';
 import { Chip, type ChipProps } from '../../ui/Chip';
 import { playHaptic } from '../../ui/haptics';
-import { colors, layout } from '../../ui/theme';
+import { colors, layout, spacing } from '../../ui/theme';
 
 export function TonightChips({ readiness }: { readiness: ReadinessInput }): ReactNode {
   const { awaySwitch } = useServices();
@@ -20,6 +20,7 @@ export function TonightChips({ readiness }: { readiness: ReadinessInput }): Reac
   const { alarm, isAway, mappedDevices } = readiness;
   // A night keeps the choice with which it started.
   const canSetAway = useActiveNight() === null && (isAway || mappedDevices.length > 0);
+  const chipStyle = [styles.chip, canSetAway && styles.justifiedChip];
 
   const toggleAway = (): void => {
     playHaptic('selection');
@@ -34,17 +35,13 @@ export function TonightChips({ readiness }: { readiness: ReadinessInput }): Reac
       style={styles.scrollView}
       contentContainerStyle={styles.row}
     >
-      <Chip
-        {...getAlarmChip(alarm)}
-        onPress={() => router.navigate('/alarm')}
-        style={styles.chip}
-      />
+      <Chip {...getAlarmChip(alarm)} onPress={() => router.navigate('/alarm')} style={chipStyle} />
       <Chip
         icon={sound.icon}
         label={sound.label}
-        aria-label={`Sound: ${sound.label}`}
+        aria-label={sound.isPlaying ? `Sound: ${sound.label}` : sound.label}
         onPress={() => router.navigate('/sound')}
-        style={styles.chip}
+        style={chipStyle}
       />
       {canSetAway && (
         <Chip
@@ -55,7 +52,7 @@ export function TonightChips({ readiness }: { readiness: ReadinessInput }): Reac
           label="Away"
           variant={isAway ? 'prominent' : 'outlined'}
           onPress={toggleAway}
-          style={styles.chip}
+          style={chipStyle}
         />
       )}
     </ScrollView>
@@ -71,6 +68,8 @@ function getAlarmChip(alarm: AlarmReadiness | null): Pick<ChipProps, 'icon' | 'l
 
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, marginHorizontal: -layout.screenMargin },
-  row: { gap: 6, paddingHorizontal: layout.screenMargin },
-  chip: { paddingHorizontal: 11, borderColor: colors.separator },
+  row: { flexGrow: 1, gap: 6, paddingHorizontal: layout.screenMargin },
+  chip: { borderColor: colors.separator },
+  // Three chips span the margins of every phone.
+  justifiedChip: { flexGrow: 1, paddingHorizontal: spacing.xs },
 });
