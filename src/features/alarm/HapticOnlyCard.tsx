@@ -37,7 +37,11 @@ export function HapticOnlyCard({ alarm, isSaved, onChange }: HapticOnlyCardProps
       <ListRow
         icon={Watch}
         title="Haptic only"
-        subtitle={describeWatchStatus({ connection, batteryPercent, isSaved, isConfirmed })}
+        subtitle={
+          alarm.hapticOnly
+            ? describeWatchStatus({ connection, batteryPercent, isSaved, isConfirmed })
+            : 'Wakes you and nobody else'
+        }
         trailing={<Switch label="Haptic only" value={alarm.hapticOnly} onChange={onChange} />}
       />
       <Separator />

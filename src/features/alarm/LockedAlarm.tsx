@@ -1,4 +1,6 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import Sunrise from 'lucide-react-native/icons/sunrise';
+import Watch from 'lucide-react-native/icons/watch';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -13,12 +15,19 @@ import { useServices } from '../../state/use-services';
 import { Artwork } from '../../ui/Artwork';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
 import { Separator } from '../../ui/Separator';
 import { Sheet } from '../../ui/Sheet';
 import { Switch } from '../../ui/Switch';
 import { Text } from '../../ui/Text';
-import { radii, spacing } from '../../ui/theme';
+import { colors, radii, spacing } from '../../ui/theme';
+
+const BENEFITS = [
+  { icon: Sunrise, title: 'The right moment', subtitle: 'In a window of up to 30 minutes' },
+  { icon: AlarmClock, title: 'Never late', subtitle: 'By your set time at the latest' },
+  { icon: Watch, title: 'Aloud or silent', subtitle: 'A rising tone, or a tap on your wrist' },
+];
 
 /** The sheet without a subscription. An alarm that is still enabled can be switched off. */
 export function LockedAlarm(): ReactNode {
@@ -59,10 +68,13 @@ export function LockedAlarm(): ReactNode {
       <Text variant="summaryTitle" role="heading" style={styles.title}>
         Wake in light sleep
       </Text>
-      <Text>
-        Choose a window of up to 30 minutes. Sleep Home rings when you’re sleeping lightly, and by
-        your set time at the latest: aloud, or with a silent tap on your wrist.
-      </Text>
+      {BENEFITS.map(({ icon, ...labels }) => (
+        <ListRow
+          key={labels.title}
+          leading={<IconTile icon={icon} color={colors.trendFill} />}
+          {...labels}
+        />
+      ))}
     </Sheet>
   );
 }

@@ -10,6 +10,9 @@ import { useServices } from '../../state/use-services';
 import { IconLabel } from '../../ui/IconLabel';
 import { colors, spacing } from '../../ui/theme';
 
+/** The label is fixed above the button, where larger text would leave no room to scroll. */
+const MAX_FONT_SCALE = 1.4;
+
 /** Says "set" only for system alarms that were read back. */
 export function NextRingLabel(): ReactNode {
   const { delivery, nextWindow } = useStore(useServices().alarmController.store);
@@ -18,7 +21,13 @@ export function NextRingLabel(): ReactNode {
   if (delivery !== 'system' || !nextWindow) return null;
 
   return (
-    <IconLabel icon={CircleCheck} iconColor={colors.climate} isCentered style={styles.label}>
+    <IconLabel
+      icon={CircleCheck}
+      iconColor={colors.climate}
+      isCentered
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={styles.label}
+    >
       Set for {describeTarget(nextWindow.targetAt, now, formatter)}
     </IconLabel>
   );

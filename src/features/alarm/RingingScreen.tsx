@@ -10,6 +10,7 @@ import { describeRingReason } from '../../domain/alarm/alarm-firing';
 import { useFormatter } from '../../state/use-formatter';
 import { useRunAction } from '../../state/use-run-action';
 import { useServices } from '../../state/use-services';
+import { Artwork } from '../../ui/Artwork';
 import { Button } from '../../ui/Button';
 import { playHaptic } from '../../ui/haptics';
 import { bedsideColors, layout, sizes, spacing } from '../../ui/theme';
@@ -47,6 +48,11 @@ export function RingingScreen(): ReactNode {
       <View style={styles.topSpace} />
       <RingingClock message={message} isDimmed={snoozeEndAt !== null} />
       <View style={styles.controls}>
+        {snoozeEndAt !== null && (
+          <View style={styles.horizon}>
+            <Artwork name="bedside-horizon" />
+          </View>
+        )}
         {snoozeEndAt === null && (
           <>
             <SunriseLampLabel />
@@ -61,6 +67,7 @@ export function RingingScreen(): ReactNode {
         <Button
           label="Stop"
           variant="secondary"
+          labelColor={snoozeEndAt === null ? undefined : bedsideColors.buttonText}
           onPress={() => answerAlarm('stopAlarm')}
           style={snoozeEndAt !== null && styles.dimmedStop}
         />
@@ -81,6 +88,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: layout.screenMargin,
   },
+  horizon: { flex: 1, justifyContent: 'center', marginHorizontal: -layout.screenMargin },
   snooze: { marginTop: spacing.xs },
   dimmedStop: {
     backgroundColor: bedsideColors.button,
