@@ -24,7 +24,7 @@ export function describeNight(night: Night, segments: readonly StageSegment[]): 
     case 'processing':
       return 'Waiting for your watch.';
     case 'nap':
-      return `A nap of ${formatLongDuration(night.asleepMin)}. Naps have no score and leave your sleep debt as it is.`;
+      return `A nap of ${formatLongDuration(night.asleepMin)}. Naps aren’t scored.`;
     case 'incomplete':
       if (night.asleepMin === 0) return 'No sleep was recorded, so this night has no score.';
       return `Only ${formatLongDuration(night.asleepMin)} of sleep, too little for a score.`;

@@ -40,7 +40,7 @@ function describeWholeWeek(metrics: WeekMetrics): string {
   }
   if (debtMin === 0) return 'A full night, every night.';
   if (bedtimes.rangeMin >= IRREGULAR_RANGE_MIN) return 'A week of shifting bedtimes.';
-  if (debtTrendMin < 0) return 'Closer to your goal than the week before.';
+  if (debtTrendMin < 0) return 'A step closer to your goal.';
   if (debtTrendMin > 0) return 'A step back from the week before.';
   return 'A steady week, close to your goal.';
 }

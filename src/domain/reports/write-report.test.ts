@@ -73,11 +73,7 @@ it.each([
     repeatNight({ asleepMin: 390 }),
     repeatNight({ asleepMin: 340 }),
   ],
-  [
-    'Closer to your goal than the week before.',
-    repeatNight({ asleepMin: 460 }),
-    repeatNight({ asleepMin: 420 }),
-  ],
+  ['A step closer to your goal.', repeatNight({ asleepMin: 460 }), repeatNight({ asleepMin: 420 })],
   ['A step back from the week before.', repeatNight({ asleepMin: 450 }), repeatNight({})],
   ['A week of restless nights.', repeatNight({ efficiency: 80 }), []],
   [

@@ -68,7 +68,7 @@ function LockedNight(): ReactNode {
       isLarge
       artwork="empty-history"
       title="This night is saved"
-      message="Your latest night is always free. Sleep Home Plus opens every night before it."
+      message="Your latest night is always free. Sleep&nbsp;Home&nbsp;Plus opens all the others."
     >
       <Button label="Unlock with Sleep Home Plus" onPress={() => openPaywall()} />
     </EmptyState>

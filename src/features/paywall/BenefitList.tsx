@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconTile } from '../../ui/IconTile';
 import { Text } from '../../ui/Text';
-import { spacing } from '../../ui/theme';
+import { colors, spacing } from '../../ui/theme';
 
 const BENEFITS = [
   { icon: Lamp, title: 'Recipes', detail: 'Lights and temperature follow your sleep' },
@@ -22,7 +22,7 @@ export function BenefitList(): ReactNode {
     <View style={styles.list}>
       {BENEFITS.map(({ icon, title, detail }) => (
         <View key={title} accessible style={styles.row}>
-          <IconTile icon={icon} />
+          <IconTile icon={icon} color={colors.trendFill} />
           <View style={styles.texts}>
             <Text variant="rowTitle">{title}</Text>
             <Text variant="note">{detail}</Text>

@@ -15,6 +15,8 @@ import { colors, radii, spacing } from '../../ui/theme';
 const STEP_ICONS = { unlock: LockOpen, cancel: CalendarCheck, charge: CreditCard };
 const BADGE_SIZE = 34;
 const BADGE_ICON_SIZE = 17;
+/** Three dates must fit one line of the narrowest phone. */
+const MAX_FONT_SCALE = 1.5;
 
 /** What happens today, by when to cancel, and when the plan is charged. */
 export function BillingTimeline({ plan }: { plan: Plan }): ReactNode {
@@ -34,10 +36,20 @@ export function BillingTimeline({ plan }: { plan: Plan }): ReactNode {
             </View>
             <View style={[styles.connector, index < steps.length - 1 && styles.visibleConnector]} />
           </View>
-          <Text variant="label" align="center" style={styles.text}>
+          <Text
+            variant="label"
+            align="center"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={styles.text}
+          >
             {title}
           </Text>
-          <Text variant="caption" align="center" style={styles.text}>
+          <Text
+            variant="caption"
+            align="center"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={styles.text}
+          >
             {detail}
           </Text>
         </View>

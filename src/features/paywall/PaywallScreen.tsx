@@ -17,13 +17,16 @@ const REGULAR_MIN_HEIGHT = 840;
 const SKY_OFFSET_RATIOS = { regular: -0.47, compact: -0.62 };
 /** The margin above the title at `REFERENCE_HEIGHT`. It takes half of any extra height. */
 const HEADER_MARGIN = 74;
+const MAX_HEADER_MARGIN = 126;
 const REFERENCE_HEIGHT = 852;
 
 export function PaywallScreen(): ReactNode {
   useLeaveWhenSubscribed();
   const { width, height } = useSafeAreaFrame();
   const isCompact = height < REGULAR_MIN_HEIGHT;
-  const marginTop = isCompact ? spacing.xs : HEADER_MARGIN + (height - REFERENCE_HEIGHT) / 2;
+  const marginTop = isCompact
+    ? spacing.xs
+    : Math.min(HEADER_MARGIN + (height - REFERENCE_HEIGHT) / 2, MAX_HEADER_MARGIN);
 
   return (
     <Screen

@@ -13,7 +13,7 @@ export function LockedReports(): ReactNode {
         isLarge
         artwork="empty-report"
         title="Your week, explained"
-        message="Each Monday, a summary of your nights and three things to try, written on your iPhone."
+        message="Each Monday, a summary of your nights and&nbsp;three things to try."
       >
         <Button label="Unlock with Sleep Home Plus" onPress={() => openPaywall()} />
       </EmptyState>

@@ -12,7 +12,7 @@ import { colors, spacing } from '../../ui/theme';
 export function ReportContent({ report }: { report: WeeklyReport }): ReactNode {
   const { headline, summary, recommendations } = report;
   if (recommendations.length === 0) {
-    return <EmptyState isLarge artwork="empty-report" title={headline} message={summary} />;
+    return <EmptyState artwork="empty-report" title={headline} message={summary} />;
   }
   return (
     <View style={styles.content}>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { LockedReports } from './LockedReports';
 import { RecentReportCard } from './RecentReportCard';
@@ -9,12 +9,12 @@ import { weeklyReportsTable } from '../../database/schema/reports';
 import type { LocalDate } from '../../domain/time/local-time';
 import { useDatabasePages } from '../../state/use-database-pages';
 import { useIsUnlocked } from '../../state/use-paywall-gate';
+import { EmptyState } from '../../ui/EmptyState';
 import { ErrorState } from '../../ui/ErrorState';
 import { ListScreen } from '../../ui/ListScreen';
 import { LoadingState } from '../../ui/LoadingState';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { Separator } from '../../ui/Separator';
-import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
 import { Toolbar } from '../../ui/Toolbar';
 
@@ -41,9 +41,11 @@ export function ReportListScreen(): ReactNode {
     if (isError) return <ErrorState title="Your reports didn’t load" onRetry={() => refetch()} />;
     if (!reports) return <LoadingState label="Loading your reports" />;
     return (
-      <Text variant="secondary">
-        A new report arrives here each Monday, for the week that has just ended.
-      </Text>
+      <EmptyState
+        artwork="empty-report"
+        title="No past weeks yet"
+        message="A new report arrives here each Monday."
+      />
     );
   };
 
@@ -53,8 +55,11 @@ export function ReportListScreen(): ReactNode {
       header={
         <>
           <RecentReportCard />
-          <SectionHeader title="Past weeks" style={styles.heading} />
-          {!reports?.length && renderEmptyList()}
+          {reports?.length ? (
+            <SectionHeader title="Past weeks" style={styles.heading} />
+          ) : (
+            <View style={styles.emptyList}>{renderEmptyList()}</View>
+          )}
         </>
       }
       data={reports}
@@ -66,4 +71,7 @@ export function ReportListScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ heading: { marginTop: spacing.lg } });
+const styles = StyleSheet.create({
+  heading: { marginTop: spacing.lg },
+  emptyList: { marginTop: 2 * spacing.xxl },
+});

@@ -2,6 +2,7 @@ import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Bell from 'lucide-react-native/icons/bell';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { SettingsSection } from './SettingsSection';
 import { type NotificationSetting, useNotificationSettings } from './use-notification-settings';
@@ -11,6 +12,7 @@ import type { IconComponent } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
 import { NoticeCard } from '../../ui/NoticeCard';
 import { Switch } from '../../ui/Switch';
+import { spacing } from '../../ui/theme';
 
 const ROWS: readonly {
   setting: NotificationSetting;
@@ -64,8 +66,11 @@ export function NotificationSection(): ReactNode {
               onPress: () => phoneSystem.openSettings(),
             },
           ]}
+          style={styles.notice}
         />
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({ notice: { marginVertical: spacing.xs } });
