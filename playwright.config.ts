@@ -20,7 +20,8 @@ export default defineConfig({
     ...PHONE_CONTEXT_OPTIONS,
     baseURL: devServerUrl ?? `http://${HOST}:${PORT}`,
     actionTimeout: 20_000,
-    launchOptions: { executablePath: findChromium() },
+    // iOS does not hint fonts. Hinting on Linux would change the width of text.
+    launchOptions: { executablePath: findChromium(), args: ['--font-render-hinting=none'] },
     screenshot: 'only-on-failure',
   },
   webServer: devServerUrl

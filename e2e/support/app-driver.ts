@@ -62,9 +62,7 @@ export class AppDriver {
     await this.page.goto('/', { timeout: LAUNCH_TIMEOUT_MS });
     await this.waitForLaunch();
 
-    if (entitlement !== 'none') {
-      await this.evaluate(({ phone }, value) => phone.billing.setEntitlement(value), entitlement);
-    }
+    if (entitlement !== 'none') await this.setEntitlement(entitlement);
     if (isOnboarded) await this.completeOnboarding();
     await this.advanceBy(0);
     if (path !== undefined) await this.openPath(path);
@@ -88,6 +86,15 @@ export class AppDriver {
     await this.evaluate((session, value) => session.openPath(value), path);
   }
 
+  /** Of several matches, the last is on the topmost screen, sheet or dialog. */
+  async pressButton(name: string | RegExp): Promise<void> {
+    await this.page.getByRole('button', { name }).last().click();
+  }
+
+  async setEntitlement(entitlement: Entitlement): Promise<void> {
+    await this.evaluate(({ phone }, value) => phone.billing.setEntitlement(value), entitlement);
+  }
+
   async advanceBy(durationMs: number): Promise<void> {
     await this.evaluate(({ phone }, value) => phone.clock.advanceBy(value), durationMs);
   }
@@ -101,11 +108,15 @@ export class AppDriver {
     await this.evaluate((session) => session.relaunchApp());
   }
 
-  async saveScreenshot(path: string): Promise<void> {
+  async waitForAnimations(): Promise<void> {
     await this.page.waitForTimeout(ANIMATION_SETTLE_MS);
     await this.page.waitForFunction(() =>
       Array.from(document.images).every((image) => image.complete),
     );
+  }
+
+  async saveScreenshot(path: string): Promise<void> {
+    await this.waitForAnimations();
     await this.page.screenshot({ path });
   }
 

@@ -13,6 +13,13 @@ export async function mapDevices(
   }, deviceIds);
 }
 
+export async function removeAllDevices(app: AppDriver): Promise<void> {
+  await app.evaluate(async ({ phone, services }) => {
+    for (const { id } of phone.home.listDevices()) phone.home.removeDevice(id);
+    await services.deviceRegistry.refreshDevices();
+  });
+}
+
 export async function saveRecipes(app: AppDriver, recipes: RecipeInput[]): Promise<void> {
   await app.evaluate(async ({ services }, inputs) => {
     for (const input of inputs) await services.recipeLibrary.saveRecipe(input);

@@ -6,14 +6,15 @@ interface Fiber {
 /**
  * Runs in the page and scales text as iOS does. A browser fixes `fontScale` at 1, and
  * react-native-web drops `maxFontSizeMultiplier`, so that limit is read from React's tree.
+ * Returns a function that restores the original sizes.
  */
-export function installTextScale(textScale: number): void {
-  const scaledElements = new WeakSet<Element>();
+export function installTextScale(textScale: number): () => void {
+  const originalStyles = new Map<HTMLElement, { fontSize: string; lineHeight: string }>();
 
-  new MutationObserver(() => {
+  const scaleNewElements = (): void => {
     const elements = Array.from(
       document.querySelectorAll<HTMLElement>('[dir="auto"], [dir="auto"] span, input, textarea'),
-    ).filter((element) => !scaledElements.has(element));
+    ).filter((element) => !originalStyles.has(element));
 
     // All sizes are read before any is written, because nested text inherits its size.
     const measurements = elements.map((element) => {
@@ -24,7 +25,8 @@ export function installTextScale(textScale: number): void {
     });
 
     for (const { element, fontSize, lineHeight, isInherited } of measurements) {
-      scaledElements.add(element);
+      const { style } = element;
+      originalStyles.set(element, { fontSize: style.fontSize, lineHeight: style.lineHeight });
       if (isInherited) continue;
 
       let maxScale: number | undefined;
@@ -36,8 +38,16 @@ export function installTextScale(textScale: number): void {
       }
 
       const scale = Math.min(textScale, maxScale ?? textScale);
-      element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
-      if (lineHeight !== 'normal') element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
+      style.fontSize = `${parseFloat(fontSize) * scale}px`;
+      if (lineHeight !== 'normal') style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
     }
-  }).observe(document, { childList: true, subtree: true });
+  };
+
+  const observer = new MutationObserver(scaleNewElements);
+  observer.observe(document, { childList: true, subtree: true });
+  scaleNewElements();
+  return () => {
+    observer.disconnect();
+    for (const [element, style] of originalStyles) Object.assign(element.style, style);
+  };
 }
