@@ -15,6 +15,10 @@ import { bedsideColors, spacing } from '../../ui/theme';
 
 /** Below this display height, the full-size clock would push the last action out of view. */
 const MIN_FULL_SIZE_HEIGHT = 760;
+/** Larger text would push the controls out of view. */
+const MAX_FONT_SCALE = 1.5;
+/** The height with the clock shown. Hiding it must not move the controls under the finger. */
+const CONTENT_HEIGHTS = { regular: 216, compact: 174 };
 
 /** The time, the live stage and the elapsed time. */
 export function BedsideClock({ night, now }: { night: ActiveNight; now: Timestamp }): ReactNode {
@@ -24,8 +28,9 @@ export function BedsideClock({ night, now }: { night: ActiveNight; now: Timestam
 
   // The elapsed time is hidden too, because it tells the time.
   if (isBedsideClockHidden) {
+    const flexBasis = CONTENT_HEIGHTS[isCompact ? 'compact' : 'regular'];
     return (
-      <View style={styles.container}>
+      <View style={[styles.container, { flexBasis }]}>
         <Text
           variant="displayMedium"
           role="heading"
@@ -54,7 +59,13 @@ export function BedsideClock({ night, now }: { night: ActiveNight; now: Timestam
         {formatter.formatShortTime(now)}
       </Text>
       <StageLabel now={now} />
-      <Text variant="secondary" align="center" color={bedsideColors.text} style={styles.elapsed}>
+      <Text
+        variant="secondary"
+        align="center"
+        color={bedsideColors.text}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.elapsed}
+      >
         {describeElapsedTime(night.startAt, now)}
       </Text>
     </View>
@@ -71,7 +82,12 @@ function StageLabel({ now }: { now: Timestamp }): ReactNode {
     observation ? describeObservationSource(observation, now) : 'waiting for your watch',
   );
   return (
-    <Text align="center" color={bedsideColors.text} style={styles.stage}>
+    <Text
+      align="center"
+      color={bedsideColors.text}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={styles.stage}
+    >
       <Span font="medium" color={bedsideColors.clock}>
         {stage}
       </Span>{' '}

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { describeDeviceStatus } from './device-status';
+import { describeDeviceStatus, needsConfirmation } from './device-status';
 import { DeviceIcon } from './DeviceIcon';
 import { RoleChip } from './RoleChip';
 import type { Device } from '../../domain/devices/device';
@@ -24,12 +24,13 @@ export function DeviceRow({ device, isInBedroom, onRolePress }: DeviceRowProps):
   const { deviceRegistry } = useServices();
   const state = useStore(deviceRegistry.store, ({ states }) => states[device.id] ?? null);
   const formatter = useFormatter();
+  const hasNarrowChip = !needsConfirmation(device) && device.role !== 'thermostat';
 
   return (
     <View role="group" aria-label={device.name} style={styles.row}>
       <DeviceIcon device={device} isOn={state?.power === 1} />
       <View style={styles.body}>
-        <View style={styles.labels}>
+        <View style={[styles.labels, hasNarrowChip && styles.wideLabels]}>
           <Text variant="rowTitle">{device.name}</Text>
           {device.reachable ? (
             <Text variant="note">{describeDeviceStatus(device, state, formatter)}</Text>
@@ -50,4 +51,5 @@ const styles = StyleSheet.create({
   // With large text, the chip moves below the labels.
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
   labels: { flexGrow: 1, flexBasis: '41%' },
+  wideLabels: { flexBasis: '60%' },
 });

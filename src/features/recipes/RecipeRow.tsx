@@ -10,6 +10,7 @@ import { useFormatter } from '../../state/use-formatter';
 import { usePaywallGate } from '../../state/use-paywall-gate';
 import { useRunAction } from '../../state/use-run-action';
 import { useServices } from '../../state/use-services';
+import { attachUnits } from '../../ui/attach-units';
 import { IconLabel } from '../../ui/IconLabel';
 import { RecipeSentence } from '../../ui/RecipeSentence';
 import { Switch } from '../../ui/Switch';
@@ -41,7 +42,9 @@ export function RecipeRow({ recipe, warnings }: RecipeRowProps): ReactNode {
             <Span font="medium" color={colors.primary}>
               {name}
             </Span>
-            {transitionSec === 0 ? ' · at once' : ` · over ${formatSeconds(transitionSec)}`}
+            {transitionSec === 0
+              ? ' · at once'
+              : ` · over ${attachUnits(formatSeconds(transitionSec))}`}
           </Text>
           <RecipeSentence parts={sentence} />
         </Touchable>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { WeekOverview } from './WeekOverview';
 import type { WeeklyReport } from '../../domain/reports/weekly-report';
+import { attachUnits } from '../../ui/attach-units';
 import { EmptyState } from '../../ui/EmptyState';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { Separator } from '../../ui/Separator';
@@ -21,7 +22,7 @@ export function ReportContent({ report }: { report: WeeklyReport }): ReactNode {
         {headline}
       </Text>
       <Text variant="secondary" style={styles.paragraph}>
-        {summary}
+        {attachUnits(summary)}
       </Text>
       <SectionHeader title="Three things to try" style={styles.listHeader} />
       <View role="list">
@@ -33,9 +34,9 @@ export function ReportContent({ report }: { report: WeeklyReport }): ReactNode {
                 {index + 1}
               </Text>
               <View style={styles.advice}>
-                <Text variant="rowTitle">{title}</Text>
+                <Text variant="rowTitle">{attachUnits(title)}</Text>
                 <Text variant="secondary" style={styles.adviceText}>
-                  {text}
+                  {attachUnits(text)}
                 </Text>
               </View>
             </View>

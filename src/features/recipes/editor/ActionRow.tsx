@@ -118,7 +118,7 @@ const styles = StyleSheet.create({
   },
   device: {
     flexGrow: 1,
-    flexBasis: '68%',
+    flexBasis: '72%',
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
