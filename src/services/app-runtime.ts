@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 
 import { createServices, type Services } from './create-services';
@@ -15,12 +16,29 @@ export type RuntimeState =
 /** Opens the database and owns the running set of services. */
 export class AppRuntime {
   readonly store = createStore<RuntimeState>(() => ({ status: 'loading' }));
+  private readonly mutex = new Mutex();
   private services: Services | null = null;
 
   constructor(private readonly platform: Platform) {}
 
   /** Never rejects: a failure leaves the data untouched and sets `failed`. Call again to retry. */
-  async launch(): Promise<void> {
+  launch(): Promise<void> {
+    return this.mutex.runExclusive(() => this.restartServices());
+  }
+
+  /** Returns the app to its first launch. Rejects, with the tables intact, if they cannot be wiped. */
+  deleteAllData(): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      if (!this.services) return;
+      try {
+        await deleteUserData(this.services);
+      } finally {
+        await this.restartServices();
+      }
+    });
+  }
+
+  private async restartServices(): Promise<void> {
     this.stopServices();
     this.store.setState({ status: 'loading' }, true);
     try {
@@ -33,16 +51,6 @@ export class AppRuntime {
       this.platform.errorReporter.reportError('launch_failed', error);
       const isDiskFull = error instanceof StorageError && error.code === 'storage_full';
       this.store.setState({ status: 'failed', isDiskFull }, true);
-    }
-  }
-
-  /** Returns the app to its first launch. Rejects, with the tables intact, if they cannot be wiped. */
-  async deleteAllData(): Promise<void> {
-    if (!this.services) return;
-    try {
-      await deleteUserData(this.services);
-    } finally {
-      await this.launch();
     }
   }
 

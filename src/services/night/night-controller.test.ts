@@ -153,6 +153,18 @@ describe('End night', () => {
     expect(app.services.nightController.store.getState().endedNight.reason).toBe('automatic');
   });
 
+  it('happens in the next foreground when the disk was full at 14:00', async () => {
+    const app = await createAppDuringNight();
+    app.phone.storage.isDiskFull = true;
+    await app.phone.clock.advanceTo(parseTime('15:00'));
+    await app.phone.lockPhone();
+    app.phone.storage.isDiskFull = false;
+
+    await app.openApp();
+
+    expect(await listNights(app)).toMatchObject([{ endAt: parseTime('14:00') }]);
+  });
+
   it('stops the sound', async () => {
     const app = await createAppDuringNight();
     await app.services.soundPlayer.playSound('rain');

@@ -21,7 +21,7 @@ export class NightController {
 
   constructor(private readonly dependencies: NightServices) {
     this.automaticEndTimer = dependencies.tasks.createTimer('night_end_failed', () =>
-      this.endActiveNight({ reason: 'automatic', at: dependencies.clock.now() }),
+      this.endOverdueNight(),
     );
   }
 
@@ -35,6 +35,9 @@ export class NightController {
     watchLink.events.on('command', (message, waitUntil) =>
       waitUntil(tasks.runGuarded('watch_command_failed', () => this.handleWatchCommand(message))),
     );
+
+    // Repeats an automatic end that could not be stored.
+    tasks.runOnForeground('night_end_failed', () => this.endOverdueNight());
 
     const night = await nightRecorder.findActiveNight();
     if (!night) {
@@ -74,6 +77,14 @@ export class NightController {
     if (message.command === 'endNight') {
       await this.endActiveNight({ reason: 'user', at: message.sentAt });
     }
+  }
+
+  private endOverdueNight(): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      const { night } = this.store.getState();
+      if (!night || this.dependencies.clock.now() < night.automaticEndAt) return;
+      await this.finishNight(night, { reason: 'automatic', at: night.automaticEndAt }, false);
+    });
   }
 
   /** An end that JavaScript learns of late may belong to a night that is already over. */
