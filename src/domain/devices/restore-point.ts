@@ -1,3 +1,5 @@
+import { MINUTE_MS } from '../time/duration';
+import type { Timestamp } from '../time/timestamp';
 import { type Characteristic, CHARACTERISTICS, type Device, type DeviceState } from './device';
 import {
   findLevelControl,
@@ -8,6 +10,9 @@ import {
 import type { RampPlan, RampStep } from './ramp';
 import { clamp } from '../math/statistics';
 
+/** Later than this, the user no longer expects a preview's lamp to come back, and may be asleep. */
+const LIGHT_RESTORE_TIMEOUT_MS = 2 * MINUTE_MS;
+
 type CharacteristicValue = Pick<RampStep, 'characteristic' | 'value'>;
 
 /** A device's state before the first write of a night or a preview. */
@@ -15,6 +20,7 @@ export interface RestorePoint {
   /** The id of that night or preview. */
   ownerId: string;
   deviceId: string;
+  createdAt: Timestamp;
   originalState: DeviceState;
   /**
    * Every value that our own writes may have left. Any other one reveals a manual change, even one
@@ -39,7 +45,7 @@ export function findRestorePoint(
   return points.find((point) => point.ownerId === ownerId && point.deviceId === deviceId) ?? null;
 }
 
-/** Records `writes` that are about to happen. The owner's first call fixes `originalState`. */
+/** Records `writes` that are about to happen. Only the owner's first call stores `target`. */
 export function addExpectedWrites(
   points: readonly RestorePoint[],
   target: Omit<RestorePoint, 'expectedValues'>,
@@ -70,6 +76,12 @@ export function hasManualChange(device: Device, state: DeviceState, point: Resto
     state.mode !== point.originalState.mode ||
     !listActiveCharacteristics(device, state).every(isExpected)
   );
+}
+
+/** Only a restore that could light the room expires. */
+export function isRestoreExpired(device: Device, point: RestorePoint, now: Timestamp): boolean {
+  const wasLightOn = device.role === 'light' && point.originalState.power !== 0;
+  return wasLightOn && now - point.createdAt > LIGHT_RESTORE_TIMEOUT_MS;
 }
 
 /**

@@ -55,9 +55,10 @@ function recordWrites(state: AutomationState, scene: PlannedScene): AutomationSt
     const target = { ownerId: scene.nightId, deviceId };
     const originalState =
       findRestorePoint(restorePoints, target)?.originalState ?? scene.priorStates[deviceId];
+    if (!originalState) continue;
+    const point = { ...target, createdAt: scene.fireAt, originalState };
     const writes = scene.writes.filter((write) => write.deviceId === deviceId);
-    if (originalState)
-      restorePoints = addExpectedWrites(restorePoints, { ...target, originalState }, writes);
+    restorePoints = addExpectedWrites(restorePoints, point, writes);
   }
   return { ...state, restorePoints };
 }

@@ -5,6 +5,7 @@ import type { RampStep } from '../../domain/devices/ramp';
 import {
   addExpectedWrites,
   findRestorePoint,
+  isRestoreExpired,
   planRestore,
   type RestorePoint,
   type RestoreTarget,
@@ -49,18 +50,15 @@ export class DeviceRestorer {
 
   /** Call it before the first of `steps` is written, with the state that they start from. */
   recordWrites(
-    target: RestoreTarget,
+    { ownerId, deviceId }: RestoreTarget,
     originalState: DeviceState,
     steps: readonly RampStep[],
   ): Promise<void> {
-    const { ownerId, deviceId } = target;
-    return this.dependencies.automationState.updateState((state) => ({
+    const { automationState, clock } = this.dependencies;
+    const point = { ownerId, deviceId, createdAt: clock.now(), originalState };
+    return automationState.updateState((state) => ({
       ...state,
-      restorePoints: addExpectedWrites(
-        state.restorePoints,
-        { ownerId, deviceId, originalState },
-        steps,
-      ),
+      restorePoints: addExpectedWrites(state.restorePoints, point, steps),
     }));
   }
 
@@ -88,7 +86,7 @@ export class DeviceRestorer {
 
   /** Undoes a device's points newest first, because each began from the result of the one before. */
   private async restoreDevice(deviceId: string): Promise<'done' | 'failed'> {
-    const { automationState, deviceController, deviceRegistry } = this.dependencies;
+    const { automationState, clock, deviceController, deviceRegistry } = this.dependencies;
     const { progress, restorePoints } = automationState.getState();
     const point = restorePoints.findLast((candidate) => candidate.deviceId === deviceId);
     if (!point || point.ownerId === progress?.nightId || point.ownerId === this.previewId)
@@ -97,7 +95,7 @@ export class DeviceRestorer {
     if (deviceController.isRamping(deviceId)) return 'done';
 
     const device = findDevice(deviceRegistry.store.getState(), deviceId);
-    if (device && !device.isDeleted) {
+    if (device && !device.isDeleted && !isRestoreExpired(device, point, clock.now())) {
       const { result } = await deviceController.startRamp({
         deviceId,
         createPlan: (state) => planRestore(device, state, this.findPoint(point)),
