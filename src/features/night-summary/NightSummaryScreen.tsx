@@ -1,4 +1,4 @@
-import { router, Stack, useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { NightMenu } from './NightMenu';
@@ -12,9 +12,6 @@ import { ErrorState } from '../../ui/ErrorState';
 import { LoadingState } from '../../ui/LoadingState';
 import { Screen } from '../../ui/Screen';
 import { Toolbar } from '../../ui/Toolbar';
-
-/** iOS 26 swipes back from anywhere, which would compete with scrubbing. The edge swipe remains. */
-const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
 
 export function NightSummaryScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -40,7 +37,6 @@ export function NightSummaryScreen(): ReactNode {
         />
       }
     >
-      <Stack.Screen options={SCREEN_OPTIONS} />
       {renderContent()}
     </Screen>
   );

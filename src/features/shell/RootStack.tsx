@@ -2,20 +2,11 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { DRAGGABLE_ROUTES, PUSHED_ROUTES, SHEET_ROUTES } from './routes';
 import { ScreenErrorBoundary } from './ScreenErrorBoundary';
 import { useAutomaticNavigation } from './use-automatic-navigation';
 import { useNativeControls } from '../../state/use-native-controls';
 import { motion } from '../../ui/theme';
-
-const PUSHED_ROUTES = [
-  'recipe/[id]',
-  'night/[id]',
-  'last-night',
-  'reports',
-  'report/[id]',
-  'settings',
-];
-const SHEET_ROUTES = ['sound', 'alarm', 'readiness', 'privacy'];
 
 export function RootStack(): ReactNode {
   const { SheetContainer } = useNativeControls();
@@ -42,6 +33,10 @@ export function RootStack(): ReactNode {
         <Stack.Screen name="(tabs)" options={{ animation: 'fade' }} />
         {PUSHED_ROUTES.map((name) => (
           <Stack.Screen key={name} name={name} />
+        ))}
+        {/* iOS 26 swipes back from anywhere, which would take the drag. The edge swipe remains. */}
+        {DRAGGABLE_ROUTES.map((name) => (
+          <Stack.Screen key={name} name={name} options={{ fullScreenGestureEnabled: false }} />
         ))}
         {SHEET_ROUTES.map((name) => (
           <Stack.Screen key={name} name={name} options={{ presentation: 'modal' }} />

@@ -1,8 +1,9 @@
-import { router, useNavigationContainerRef } from 'expo-router';
-import { CommonActions, StackActions } from 'expo-router/react-navigation';
-import { useEffect } from 'react';
+import { useNavigationContainerRef, usePathname } from 'expo-router';
+import { CommonActions } from 'expo-router/react-navigation';
+import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
+import { openExternalPath } from './external-links';
 import { useServices } from '../../state/use-services';
 import { useSettings } from '../../state/use-settings';
 
@@ -18,45 +19,70 @@ interface RouteGuards {
  * it. Returns the guards with which the stack closes them again.
  */
 export function useAutomaticNavigation(): RouteGuards {
-  const { nightController, alarmController, notifier, startNightShortcut } = useServices();
+  const { nightController, alarmController } = useServices();
   const navigation = useNavigationContainerRef();
   const { isOnboarded } = useSettings();
+  const canNavigate = useIsNavigationReady() && isOnboarded;
   const isNightActive = useStore(nightController.store, ({ night }) => night !== null);
+  const endedNightId = useStore(nightController.store, ({ endedNight }) =>
+    endedNight && endedNight.reason !== 'automatic' ? endedNight.nightId : null,
+  );
   const isAlarmActive = useStore(alarmController.store, ({ phase }) => phase !== 'idle');
-  const nightPath = useStore(nightController.store, ({ night, endedNight }) => {
-    if (night) return '/bedside';
-    return endedNight && endedNight.reason !== 'automatic' ? `/night/${endedNight.nightId}` : null;
-  });
+  const pathname = usePathname();
 
   useEffect(() => {
-    if (!isOnboarded || nightPath === null) return;
-    // Unlike `router.dismissAll`, this also succeeds when a guard has just closed the last screen.
-    if (navigation.isReady()) navigation.dispatch(StackActions.popTo('(tabs)'));
-    router.navigate(nightPath);
-  }, [isOnboarded, nightPath, navigation]);
+    if (!canNavigate) return;
+    if (isNightActive) navigation.dispatch(createResetAction('bedside'));
+    else if (endedNightId !== null) {
+      navigation.dispatch(createResetAction('night/[id]', { id: endedNightId }));
+    }
+  }, [canNavigate, isNightActive, endedNightId, navigation]);
 
-  // Also runs after the effect above, which dismisses the ringing screen with all others.
+  // Only the ringing screen has Stop, so it returns whenever another navigation hides it.
   useEffect(() => {
-    if (isOnboarded && isAlarmActive) router.navigate('/ringing');
-  }, [isOnboarded, isAlarmActive, nightPath]);
+    if (canNavigate && isAlarmActive && pathname !== '/ringing') {
+      navigation.dispatch(createRevealAction('ringing'));
+    }
+  }, [canNavigate, isAlarmActive, pathname, navigation]);
 
-  useEffect(
-    () =>
-      notifier.subscribeToTaps((path) => {
-        if (alarmController.store.getState().phase === 'idle') router.navigate(path);
-      }),
-    [notifier, alarmController],
-  );
-
-  useEffect(
-    () =>
-      startNightShortcut.events.on('requestDuringNight', () => {
-        if (alarmController.store.getState().phase !== 'idle') return;
-        // Unlike `router.navigate`, this returns to a bedside screen that lies under a sheet.
-        navigation.dispatch(CommonActions.navigate('bedside', undefined, { pop: true }));
-      }),
-    [startNightShortcut, alarmController, navigation],
-  );
-
+  useExternalRequests();
   return { isOnboarded, isNightActive, isAlarmActive };
+}
+
+/** Follows a tapped notification, and the Start Night intent during a night. */
+function useExternalRequests(): void {
+  const { alarmController, notifier, startNightShortcut } = useServices();
+  const navigation = useNavigationContainerRef();
+
+  useEffect(() => {
+    const isAlarmIdle = (): boolean => alarmController.store.getState().phase === 'idle';
+    const unsubscribeFromTaps = notifier.subscribeToTaps((path) => {
+      if (isAlarmIdle()) openExternalPath(path);
+    });
+    const unsubscribeFromShortcut = startNightShortcut.events.on('requestDuringNight', () => {
+      if (isAlarmIdle()) navigation.dispatch(createRevealAction('bedside'));
+    });
+    return () => {
+      unsubscribeFromTaps();
+      unsubscribeFromShortcut();
+    };
+  }, [alarmController, notifier, startNightShortcut, navigation]);
+}
+
+/** The root layout's first effects run before the container accepts actions. */
+function useIsNavigationReady(): boolean {
+  const navigation = useNavigationContainerRef();
+  const [isReady, setIsReady] = useState(() => navigation.isReady());
+  useEffect(() => navigation.addListener('ready', () => setIsReady(true)), [navigation]);
+  return isReady;
+}
+
+/** Leaves only the tabs and `name`. As one action, a discard prompt defers all of it or none. */
+function createResetAction(name: string, params?: object): CommonActions.Action {
+  return CommonActions.reset({ index: 1, routes: [{ name: '(tabs)' }, { name, params }] });
+}
+
+/** Closes the screens above `name`, or opens it if it is not in the stack. */
+function createRevealAction(name: string): CommonActions.Action {
+  return CommonActions.navigate(name, undefined, { pop: true });
 }
