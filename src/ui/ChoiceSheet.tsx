@@ -1,5 +1,6 @@
+import { useIsFocused } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
-import { Fragment, type ReactNode, useRef, useState } from 'react';
+import { Fragment, type ReactNode, useEffect, useRef, useState } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -52,6 +53,13 @@ export function ChoiceSheet<Value>({
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
   const hideSheet = (): void => setIsVisible(false);
+  const isFocused = useIsFocused();
+
+  // The sheet would cover a screen that the app pushes, such as the bedside screen. For one that
+  // it presents, such as the ringing screen, the stack dismisses the sheet without `onDismiss`.
+  useEffect(() => {
+    if (!isFocused) onClose();
+  }, [isFocused, onClose]);
   const selectOption = (option: Choice<Value>): void => {
     playHaptic('selection');
     pressedOption.current = option;
@@ -71,7 +79,7 @@ export function ChoiceSheet<Value>({
       onRequestClose={hideSheet}
       onDismiss={handleDismiss}
     >
-      <View onAccessibilityEscape={hideSheet} style={styles.scrim}>
+      <View collapsable={false} onAccessibilityEscape={hideSheet} style={styles.scrim}>
         <Pressable aria-hidden tabIndex={-1} onPress={hideSheet} style={StyleSheet.absoluteFill} />
         <Animated.View style={[styles.panel, slideStyle]}>
           <SheetHeader title={title} titleVariant="summaryTitle" onClose={hideSheet} />
