@@ -1,11 +1,9 @@
-import { useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import { type Alarm, isSameAlarm } from '../../domain/alarm/alarm';
 import type { AlarmControllerState } from '../../services/alarm/alarm-controller';
-import { useNativeControls } from '../../state/use-native-controls';
+import { useDiscardPrompt } from '../../state/use-discard-prompt';
 import { useServices } from '../../state/use-services';
 
 interface AlarmDraft {
@@ -24,25 +22,13 @@ function getInitialDraft({ alarm, hasSavedAlarm }: AlarmControllerState): Alarm 
 /** Holds the sheet's edits, and asks before they are discarded. */
 export function useAlarmDraft(): AlarmDraft {
   const { store } = useServices().alarmController;
-  const { showDialog } = useNativeControls();
-  const navigation = useNavigation();
   const state = useStore(store);
   const [draft, setDraft] = useState(() => getInitialDraft(state));
 
-  const confirmDiscard = async (): Promise<boolean> =>
-    // Save closes the sheet, possibly before React has rendered the stored alarm.
-    isSameAlarm(draft, store.getState().alarm) ||
-    (await showDialog({
-      title: 'Discard your changes?',
-      message: 'Your alarm stays as it was.',
-      actions: [{ value: true, label: 'Discard', isDestructive: true }],
-      cancelLabel: 'Keep editing',
-    })) === true;
-
-  usePreventRemove(!isSameAlarm(draft, getInitialDraft(state)), ({ data }) => {
-    void confirmDiscard().then((isConfirmed) => {
-      if (isConfirmed) navigation.dispatch(data.action);
-    });
+  useDiscardPrompt({
+    hasChanges: !isSameAlarm(draft, getInitialDraft(state)),
+    isStored: () => isSameAlarm(draft, store.getState().alarm),
+    message: 'Your alarm stays as it was.',
   });
 
   return {

@@ -1,9 +1,8 @@
-import { useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
 
 import type { RecipeInput } from '../../../domain/recipes/recipe';
 import type { ErrorCode } from '../../../platform/error-reporter';
+import { useDiscardPrompt } from '../../../state/use-discard-prompt';
 import { useNativeControls } from '../../../state/use-native-controls';
 import { useRunAction } from '../../../state/use-run-action';
 import { useServices } from '../../../state/use-services';
@@ -20,24 +19,11 @@ export interface EditorExit {
 export function useEditorExit(hasChanges: boolean): EditorExit {
   const { recipeLibrary } = useServices();
   const { showDialog } = useNativeControls();
-  const navigation = useNavigation();
   const runAction = useRunAction();
   // A ref, because the navigation and a second tap can both come before the next render.
   const isClosing = useRef(false);
 
-  const confirmDiscard = async (): Promise<boolean | null> =>
-    isClosing.current ||
-    showDialog({
-      title: 'Discard your changes?',
-      actions: [{ value: true, label: 'Discard', isDestructive: true }],
-      cancelLabel: 'Keep editing',
-    });
-
-  usePreventRemove(hasChanges, ({ data }) => {
-    void confirmDiscard().then((isConfirmed) => {
-      if (isConfirmed) navigation.dispatch(data.action);
-    });
-  });
+  useDiscardPrompt({ hasChanges, isStored: () => isClosing.current });
 
   const closeAfter = async (errorCode: ErrorCode, action: () => unknown): Promise<void> => {
     if (isClosing.current || !(await runAction(errorCode, action))) return;
