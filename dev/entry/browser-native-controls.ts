@@ -1,3 +1,5 @@
+import { Fragment } from 'react';
+
 import { BrowserScreenContainer, BrowserSheetContainer } from './BrowserContainers';
 import { showBrowserDialog } from './BrowserDialogHost';
 import { BrowserTimeWheel } from './BrowserTimeWheel';
@@ -7,5 +9,6 @@ export const browserNativeControls: NativeControls = {
   TimeWheel: BrowserTimeWheel,
   ScreenContainer: BrowserScreenContainer,
   SheetContainer: BrowserSheetContainer,
+  ToastContainer: Fragment,
   showDialog: showBrowserDialog,
 };

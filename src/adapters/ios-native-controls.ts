@@ -2,6 +2,7 @@ import { Alert, type AlertButton } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { IosTimeWheel } from './IosTimeWheel';
+import { IosToastContainer } from './IosToastContainer';
 import type { Dialog, NativeControls } from '../platform/native-controls';
 
 function showDialog<Value>({
@@ -25,5 +26,6 @@ export const iosNativeControls: NativeControls = {
   TimeWheel: IosTimeWheel,
   ScreenContainer: SafeAreaProvider,
   SheetContainer: SafeAreaProvider,
+  ToastContainer: IosToastContainer,
   showDialog,
 };

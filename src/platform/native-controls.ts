@@ -1,4 +1,4 @@
-import type { ComponentType, PropsWithChildren } from 'react';
+import type { ComponentType, PropsWithChildren, ReactNode } from 'react';
 
 import type { Locale } from '../domain/settings/locale';
 
@@ -32,6 +32,8 @@ export interface NativeControls {
   ScreenContainer: ComponentType<PropsWithChildren>;
   /** Provides the safe area of a route that is presented as a sheet. */
   SheetContainer: ComponentType<PropsWithChildren>;
+  /** Shows toasts above any sheet. */
+  ToastContainer: ComponentType<{ children: ReactNode }>;
   /** Resolves to the chosen action's `value`, or to `null` when the user cancels. */
   showDialog: <const Value>(dialog: Dialog<Value>) => Promise<Value | null>;
 }

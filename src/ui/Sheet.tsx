@@ -33,7 +33,8 @@ export function Sheet({
   const paddingBottom = footer ? FOOTER_FADE_HEIGHT : insets.bottom;
   return (
     <CardColorContext value={colors.cardOnSheet}>
-      <View onAccessibilityEscape={onClose} style={styles.sheet}>
+      {/* A flattened view is no ancestor of its children, so it would miss their escape gesture. */}
+      <View collapsable={false} onAccessibilityEscape={onClose} style={styles.sheet}>
         <View style={styles.grabber} />
         <SheetHeader title={title} accessory={accessory} onClose={onClose} />
         <ScrollView

@@ -37,10 +37,7 @@ export function RingingScreen(): ReactNode {
       : `Snoozing.\nRings again at ${formatter.formatShortTime(snoozeEndAt)}.`;
 
   return (
-    <View
-      onMagicTap={() => void answerAlarm('snoozeAlarm')}
-      style={[styles.screen, { paddingTop: insets.top, paddingBottom }]}
-    >
+    <View style={[styles.screen, { paddingTop: insets.top, paddingBottom }]}>
       <DawnBackdrop
         isVisible={snoozeEndAt === null}
         groundHeight={insets.bottom + BUTTONS_HEIGHT}

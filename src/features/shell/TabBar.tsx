@@ -16,9 +16,8 @@ const FADE_COLORS = [applyOpacity(colors.background, 0), colors.background] as c
 export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): ReactNode {
   const { tabBarBottom } = useScreenInsets();
 
-  const selectTab = ({ key, name }: { key: string; name: string }): void => {
+  const selectTab = (name: string): void => {
     playHaptic('selection');
-    navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
     navigation.navigate(name);
   };
 
@@ -35,9 +34,11 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): R
               key={route.key}
               role="tab"
               aria-selected={focused}
+              // The tab role has no trait on iOS, so VoiceOver would read only the title.
+              accessibilityHint={`Tab ${index + 1} of ${state.routes.length}`}
               accessibilityShowsLargeContentViewer
               accessibilityLargeContentTitle={title}
-              onPress={() => selectTab(route)}
+              onPress={() => selectTab(route.name)}
               style={[styles.tab, focused && styles.selectedTab]}
             >
               {tabBarIcon?.({ focused, color, size: sizes.icon })}

@@ -5,9 +5,11 @@ import Info from 'lucide-react-native/icons/info';
 import { type ReactNode, useEffect } from 'react';
 import { Toaster } from 'sonner-native';
 
+import { SHEET_ROUTES } from './routes';
+import { useNativeControls } from '../../state/use-native-controls';
 import { useServices } from '../../state/use-services';
 import { Icon } from '../../ui/Icon';
-import { colors, radii, sizes, spacing, typography } from '../../ui/theme';
+import { colors, layout, radii, sizes, spacing, typography } from '../../ui/theme';
 import { showErrorToast } from '../../ui/toasts';
 import { useScreenInsets } from '../../ui/use-screen-insets';
 
@@ -20,7 +22,11 @@ const ICONS = {
 };
 
 const TOAST_OPTIONS = {
-  style: { backgroundColor: colors.tabSelected, borderRadius: radii.tile },
+  style: {
+    backgroundColor: colors.tabSelected,
+    borderRadius: radii.tile,
+    marginHorizontal: layout.screenMargin,
+  },
   titleStyle: { ...typography.label, fontWeight: 'normal' },
   descriptionStyle: { ...typography.note, color: colors.onImage },
 } as const;
@@ -33,9 +39,12 @@ const WRITE_FAILURE_DESCRIPTIONS = {
 /** Shows toasts, except on the bedside screen, where their light could wake the sleeper. */
 export function ToastHost(): ReactNode {
   const { database } = useServices();
+  const { ToastContainer } = useNativeControls();
+  const routeName = usePathname().slice(1);
+  const isBedside = routeName === 'bedside';
+  const toolbarTop = useScreenInsets().top + (SHEET_ROUTES.includes(routeName) ? spacing.xl : 0);
   // Below the toolbar, so that a toast never covers Back or Close.
-  const offset = useScreenInsets().top + sizes.touchTarget + spacing.xs;
-  const isBedside = usePathname() === '/bedside';
+  const offset = toolbarTop + sizes.touchTarget + spacing.xs;
 
   useEffect(
     () =>
@@ -48,6 +57,7 @@ export function ToastHost(): ReactNode {
   if (isBedside) return null;
   return (
     <Toaster
+      ToasterOverlayWrapper={ToastContainer}
       theme="dark"
       offset={offset}
       icons={ICONS}
