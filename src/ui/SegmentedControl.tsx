@@ -81,7 +81,6 @@ const styles = StyleSheet.create({
   indicator: { flex: 1, borderRadius: radii.capsule, backgroundColor: colors.segmentSelected },
   segment: {
     flex: 1,
-    minWidth: 54,
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
     padding: spacing.xxs,

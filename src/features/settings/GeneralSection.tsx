@@ -1,6 +1,7 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { HealthAccessRow, HomeAccessRow } from './AccessRows';
 import { SettingsSection } from './SettingsSection';
@@ -30,6 +31,7 @@ export function GeneralSection(): ReactNode {
             options={TEMPERATURE_UNITS}
             value={tempUnit}
             onChange={(value) => updateSettings({ tempUnit: value })}
+            style={styles.unitControl}
           />
         }
       />
@@ -44,3 +46,6 @@ export function GeneralSection(): ReactNode {
     </SettingsSection>
   );
 }
+
+// Without a width, iOS stretches the control across the row, which moves it below the title.
+const styles = StyleSheet.create({ unitControl: { width: 108 } });
