@@ -136,3 +136,23 @@ test.describe('readiness', () => {
     await expect(page.getByText('Your home hub runs your recipes once')).toBeVisible();
   });
 });
+
+test('says that a lone wake window recipe needs an alarm', async ({ app, page }) => {
+  await app.open({ entitlement: 'active' });
+  await mapDevices(app);
+
+  await saveRecipes(app, [createRecipe('wake_window', { 'lamp.brightness': 60 })]);
+
+  await expect(page.getByText('Needs alarm')).toBeVisible();
+});
+
+test('says when a subscription that was bought during the night begins', async ({ app, page }) => {
+  await app.open();
+  await pressStartNight(app);
+  await app.pressButton('Show controls');
+  await app.pressButton('Back to the app');
+
+  await app.setEntitlement('trial');
+
+  await expect(page.getByText('Plus begins with your next night')).toBeVisible();
+});

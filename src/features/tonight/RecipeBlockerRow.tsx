@@ -8,7 +8,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { RecipeBlocker } from '../../domain/readiness/readiness';
-import { openPaywall } from '../../state/use-paywall-gate';
+import { openPaywall, useIsUnlocked } from '../../state/use-paywall-gate';
 import { useRecipes } from '../../state/use-recipes';
 import { Card } from '../../ui/Card';
 import type { IconComponent } from '../../ui/Icon';
@@ -26,9 +26,21 @@ interface RowContent {
   onPress?: () => void;
 }
 
+/** A night keeps the entitlement with which it started. */
+const NEXT_NIGHT_CONTENT: RowContent = {
+  icon: Blend,
+  color: colors.climate,
+  title: 'Plus begins with your next night',
+  subtitle: 'To use it now, end this night and start again.',
+};
+
 /** Says why no recipe runs tonight, and leads to the screen that changes that. */
 export function RecipeBlockerRow({ blocker }: { blocker: SetupBlocker }): ReactNode {
-  const { icon, color, ...rowProps } = getRowContent(blocker, useRecipes().length > 0);
+  const hasRecipes = useRecipes().length > 0;
+  const hasSubscribedSinceStart = useIsUnlocked('recipes') && blocker === 'locked';
+  const { icon, color, ...rowProps } = hasSubscribedSinceStart
+    ? NEXT_NIGHT_CONTENT
+    : getRowContent(blocker, hasRecipes);
   return (
     <Card style={styles.card}>
       <ListRow

@@ -41,7 +41,9 @@ function ActiveRecipes({ alarm }: Pick<ReadinessInput, 'alarm'>): ReactNode {
   const formatter = useFormatter();
   const recipes = listActiveRecipes(useRecipes(), catalog);
 
-  if (recipes[0] && recipes.length === 1) {
+  // Only the timeline says that a wake window recipe needs an alarm.
+  const needsAlarm = !alarm && recipes[0]?.triggerStage === 'wake_window';
+  if (recipes[0] && recipes.length === 1 && !needsAlarm) {
     return <RecipeSentence parts={describeRecipe(recipes[0], catalog, formatter)} />;
   }
   return (

@@ -2,29 +2,27 @@ import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { summarizeWakeWindow } from './wake-summary';
 import type { Timestamp } from '../../domain/time/timestamp';
 import { useActiveNight } from '../../state/use-active-night';
 import { useFormatter } from '../../state/use-formatter';
 import { useNextWakeWindow } from '../../state/use-next-wake-window';
-import { useServices } from '../../state/use-services';
 import { useSettings } from '../../state/use-settings';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { colors, sizes, spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { FittedText } from '../../ui/FittedText';
 
 /** Without colons and spaces. A longer value, such as `06:30–07:00`, would reach the moon. */
 const MAX_FULL_SIZE_LENGTH = 7;
 
 export function WakeWindowBlock({ now }: { now: Timestamp }): ReactNode {
-  const snoozeEndAt = useStore(useServices().alarmController.store, (state) => state.snoozeEndAt);
   const nightStartAt = useActiveNight()?.startAt ?? null;
   const { goalMin } = useSettings();
   const { label, value, sentence } = summarizeWakeWindow(
-    { ...useNextWakeWindow(now), now, goalMin, snoozeEndAt, nightStartAt },
+    { ...useNextWakeWindow(now), now, goalMin, nightStartAt },
     useFormatter(),
   );
 
@@ -40,14 +38,13 @@ export function WakeWindowBlock({ now }: { now: Timestamp }): ReactNode {
         </Text>
         <Icon icon={ChevronRight} color={colors.onImage} size={sizes.smallIcon} />
       </View>
-      <Text
+      <FittedText
         variant="displayLarge"
-        numberOfLines={1}
-        adjustsFontSizeToFit
+
         style={value.replace(/[: ]/g, '').length > MAX_FULL_SIZE_LENGTH && styles.longValue}
       >
         {value}
-      </Text>
+      </FittedText>
       <Text variant="secondary" color={colors.primary}>
         {sentence}
       </Text>

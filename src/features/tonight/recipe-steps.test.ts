@@ -53,6 +53,15 @@ it('shows the value of the most recently updated recipe of a trigger', () => {
   expect(listStepTexts(recipes)).toEqual(['Lamp off, fan 40%']);
 });
 
+it('shows a lamp as off when a newer recipe only sets its brightness', () => {
+  const recipes = [
+    createRecipe('deep', { 'lamp.power': 0 }, { id: 'older', updatedAt: 1 }),
+    createRecipe('deep', { 'lamp.brightness': 5 }, { id: 'newer', updatedAt: 2 }),
+  ];
+
+  expect(listStepTexts(recipes)).toEqual(['Lamp off']);
+});
+
 it('omits a disabled recipe', () => {
   expect(listStepTexts([createRecipe('deep', { 'lamp.power': 0 }, { enabled: false })])).toEqual(
     [],

@@ -3,9 +3,9 @@ import type { DeviceCommand } from '../../domain/devices/ramp';
 import type { Formatter } from '../../domain/format/formatter';
 import { capitalizeText, formatCount, formatPercent } from '../../domain/format/text-format';
 import { findActionProblem } from '../../domain/recipes/action-problems';
+import { listFiredActions } from '../../domain/recipes/fired-action';
 import { type Recipe, TRIGGER_STAGES, type TriggerStage } from '../../domain/recipes/recipe';
-import { listRecipeTasks } from '../../domain/recipes/recipe-tasks';
-import type { DeviceTask } from '../../domain/recipes/select-recipe-actions';
+import { type DeviceTask, selectRecipeActions } from '../../domain/recipes/select-recipe-actions';
 
 const ROLE_ORDER: readonly DeviceRole[] = ['light', 'thermostat', 'fan'];
 
@@ -36,7 +36,7 @@ export function listRecipeSteps(
 ): RecipeStep[] {
   return TRIGGER_STAGES.flatMap((triggerStage) => {
     const recipes = activeRecipes.filter((recipe) => recipe.triggerStage === triggerStage);
-    const tasks = listWinningTasks(recipes, catalog);
+    const { tasks } = selectRecipeActions(listFiredActions(recipes, catalog), catalog);
     const groups = ROLE_ORDER.map((role) => ({
       role,
       tasks: tasks.filter(({ device }) => device.role === role),
@@ -47,14 +47,6 @@ export function listRecipeSteps(
       .join(', ');
     return groups[0] ? [{ triggerStage, role: groups[0].role, text: capitalizeText(text) }] : [];
   });
-}
-
-/** Keeps each device's task from the most recently updated recipe. */
-function listWinningTasks(recipes: readonly Recipe[], catalog: DeviceCatalog): DeviceTask[] {
-  const tasks = [...recipes]
-    .sort((first, second) => first.updatedAt - second.updatedAt)
-    .flatMap((recipe) => listRecipeTasks(recipe, catalog));
-  return [...new Map(tasks.map((task) => [task.device.id, task])).values()];
 }
 
 function describeGroup(

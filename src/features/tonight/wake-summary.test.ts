@@ -12,7 +12,6 @@ function getSummary(overrides) {
     goalMin: 480,
     nextWindow: createWindow(),
     isTonight: true,
-    snoozeEndAt: null,
     nightStartAt: null,
   };
   return summarizeWakeWindow({ ...input, ...overrides }, createFormatter());
@@ -69,11 +68,10 @@ it('says that there is no alarm', () => {
   expect(getSummary({ nextWindow: null, isTonight: false }).value).toBe('No alarm');
 });
 
-it('shows the end of a snooze', () => {
-  expect(getSummary({ snoozeEndAt: parseTime('07:09') })).toMatchObject({
-    label: 'Snoozed until',
-    value: '7:09',
-  });
+it('names tomorrow after this morning’s alarm was stopped', () => {
+  const summary = getSummary({ now: parseTime('06:45'), nextWindow: createWindow(1) });
+
+  expect(summary.label).toBe('Tomorrow, wake between');
 });
 
 it('replaces the bedtime with the start of an active night', () => {

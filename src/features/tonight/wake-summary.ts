@@ -6,16 +6,18 @@ import {
   formatShortDuration,
 } from '../../domain/format/duration-format';
 import type { Formatter } from '../../domain/format/formatter';
-import { MINUTE_MS } from '../../domain/time/duration';
+import { HOUR_MS, MINUTE_MS } from '../../domain/time/duration';
 import type { Timestamp } from '../../domain/time/timestamp';
 
-export interface WakeSummaryInput {
+/** Just after Stop, the next window's times would read as this morning's. */
+const TOMORROW_THRESHOLD_MS = 18 * HOUR_MS;
+
+interface WakeSummaryInput {
   now: Timestamp;
   goalMin: number;
   nextWindow: WakeWindow | null;
   /** Whether `nextWindow` belongs to the coming or active night. */
   isTonight: boolean;
-  snoozeEndAt: Timestamp | null;
   /** `null` without an active night. */
   nightStartAt: Timestamp | null;
 }
@@ -27,18 +29,14 @@ export interface WakeSummary {
 }
 
 export function summarizeWakeWindow(input: WakeSummaryInput, formatter: Formatter): WakeSummary {
-  const { snoozeEndAt, nightStartAt } = input;
-  if (snoozeEndAt !== null) {
-    const value = formatter.formatShortTime(snoozeEndAt);
-    return { label: 'Snoozed until', value, sentence: 'Your alarm rings again then.' };
-  }
+  const { nightStartAt } = input;
   const summary = summarizeNextWindow(input, formatter);
   if (nightStartAt === null) return summary;
   return { ...summary, sentence: `Your night started at ${formatter.formatTime(nightStartAt)}.` };
 }
 
 function summarizeNextWindow(input: WakeSummaryInput, formatter: Formatter): WakeSummary {
-  const { nextWindow, isTonight } = input;
+  const { now, nextWindow, isTonight } = input;
   if (!nextWindow) {
     return {
       label: 'Set a wake-up time',
@@ -54,8 +52,9 @@ function summarizeNextWindow(input: WakeSummaryInput, formatter: Formatter): Wak
       sentence: `It’s set for ${formatter.formatTime(targetAt)} on ${formatter.formatDateAt(targetAt, 'monthDay')}.`,
     };
   }
+  const verb = startAt - now > TOMORROW_THRESHOLD_MS ? 'Tomorrow, wake' : 'Wake';
   return {
-    label: startAt < targetAt ? 'Wake between' : 'Wake at',
+    label: `${verb} ${startAt < targetAt ? 'between' : 'at'}`,
     value: formatter.formatShortTimeRange({ startAt, endAt: targetAt }),
     sentence: describeAvailableSleep(nextWindow, input, formatter),
   };
