@@ -5,6 +5,7 @@ import { useCurrentMinute } from '../../state/use-current-minute';
 import { useFormatter } from '../../state/use-formatter';
 import { Text } from '../../ui/Text';
 import { bedsideColors, colors, spacing } from '../../ui/theme';
+import { FittedText } from '../../ui/FittedText';
 
 /** Larger text would reach the bright horizon of a small phone, where it loses its contrast. */
 const MAX_FONT_SCALE = 1.15;
@@ -27,17 +28,16 @@ export function RingingClock({ message, isDimmed }: RingingClockProps): ReactNod
       >
         {formatter.formatDateAt(now, 'long')}
       </Text>
-      <Text
+      <FittedText
         variant="ringingClock"
         align="center"
         color={isDimmed ? bedsideColors.clock : colors.primary}
         aria-label={formatter.formatTime(now)}
-        numberOfLines={1}
-        adjustsFontSizeToFit
+
         style={styles.clock}
       >
         {formatter.formatShortTime(now)}
-      </Text>
+      </FittedText>
       <Text
         variant="summaryTitle"
         role="heading"

@@ -12,6 +12,7 @@ import { useSettings } from '../../state/use-settings';
 import { LONG_STAGE_LABELS } from '../../ui/stage-labels';
 import { Span, Text } from '../../ui/Text';
 import { bedsideColors, spacing } from '../../ui/theme';
+import { FittedText } from '../../ui/FittedText';
 
 /** Below this display height, the full-size clock would push the last action out of view. */
 const MIN_FULL_SIZE_HEIGHT = 760;
@@ -46,18 +47,17 @@ export function BedsideClock({ night, now }: { night: ActiveNight; now: Timestam
   }
   return (
     <View style={styles.container}>
-      <Text
+      <FittedText
         variant="clock"
         role="heading"
         align="center"
         color={bedsideColors.clock}
         aria-label={formatter.formatTime(now)}
-        numberOfLines={1}
-        adjustsFontSizeToFit
+
         style={isCompact && styles.compactClock}
       >
         {formatter.formatShortTime(now)}
-      </Text>
+      </FittedText>
       <StageLabel now={now} />
       <Text
         variant="secondary"

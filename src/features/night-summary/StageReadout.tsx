@@ -3,14 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import type { RecordedStage } from '../../domain/sleep/stages';
 import { LONG_STAGE_LABELS } from '../../ui/stage-labels';
-import { Span, Text } from '../../ui/Text';
+import { Span } from '../../ui/Text';
 import { spacing, stageTextColors } from '../../ui/theme';
-
-/** The readout must fit the two lines of the header that it replaces. */
-const SINGLE_LINE_PROPS = {
-  numberOfLines: 1,
-  adjustsFontSizeToFit: true,
-};
+import { FittedText } from '../../ui/FittedText';
 
 interface StageReadoutProps {
   /** `null` where nothing was recorded. */
@@ -19,16 +14,15 @@ interface StageReadoutProps {
   detail: string;
 }
 
+/** Fits the two lines of the header that it replaces. */
 export function StageReadout({ stage, time, detail }: StageReadoutProps): ReactNode {
   return (
     <View style={styles.readout}>
-      <Text variant="sectionTitle" maxFontSizeMultiplier={1} {...SINGLE_LINE_PROPS}>
+      <FittedText variant="sectionTitle">
         {stage && <Span color={stageTextColors[stage]}>{LONG_STAGE_LABELS[stage]}</Span>}
         {stage ? `, ${time}` : time}
-      </Text>
-      <Text variant="note" maxFontSizeMultiplier={1.2} {...SINGLE_LINE_PROPS}>
-        {detail || 'Nothing was recorded'}
-      </Text>
+      </FittedText>
+      <FittedText variant="note">{detail || 'Nothing was recorded'}</FittedText>
     </View>
   );
 }
