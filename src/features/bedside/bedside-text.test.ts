@@ -43,6 +43,12 @@ describe('selectLastAction', () => {
     expect(selectLastAction([lampEntry, skippedEntry], NOW)).toBe(lampEntry);
   });
 
+  it('prefers an earlier change to a device that was already set', () => {
+    const unchangedEntry = createActionLogEntry('lamp', '02:00', { detail: 'already_set' });
+
+    expect(selectLastAction([lampEntry, unchangedEntry], NOW)).toBe(lampEntry);
+  });
+
   it('selects a skipped action when there is no other', () => {
     expect(selectLastAction([skippedEntry], NOW)).toBe(skippedEntry);
   });

@@ -27,7 +27,7 @@ export function describeElapsedTime(nightStartAt: Timestamp, now: Timestamp): st
 }
 
 /**
- * Returns the entry that ended last. A skipped action changed nothing, so it counts only while
+ * Returns the entry that ended last. One that had nothing to change counts only while
  * there is no other. The hub's entries are stored in advance, and count from their time on.
  */
 export function selectLastAction(
@@ -37,7 +37,11 @@ export function selectLastAction(
   const pastEntries = mergePowerEntries(entries)
     .filter(({ result, at }) => result !== 'scheduled' || at <= now)
     .sort((first, second) => second.endAt - first.endAt);
-  return pastEntries.find(({ result }) => result !== 'skipped') ?? pastEntries[0] ?? null;
+  return (
+    pastEntries.find(({ result, detail }) => result !== 'skipped' && detail !== 'already_set') ??
+    pastEntries[0] ??
+    null
+  );
 }
 
 /** Counts how often the clock's minute has changed, so that the result agrees with the clock. */
