@@ -111,6 +111,14 @@ describe('deleteAllData', () => {
     expect(app.services.subscription.store.getState().entitlement).toBe('active');
   });
 
+  it('succeeds for both of two simultaneous calls', async () => {
+    const { runtime } = await createAppDuringNight();
+
+    await Promise.all([runtime.deleteAllData(), runtime.deleteAllData()]);
+
+    expect(runtime.store.getState().status).toBe('ready');
+  });
+
   it('keeps the rows when they cannot be deleted', async () => {
     const app = await createAppDuringNight();
     app.phone.storage.isDiskFull = true;

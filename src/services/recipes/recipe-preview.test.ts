@@ -50,6 +50,18 @@ describe('RecipePreview', () => {
     expect(scenario.getDeviceState('lamp').power).toBe(0);
   });
 
+  it('does not turn a lamp back on hours after the phone was locked', async () => {
+    const { scenario } = await startPreview();
+    await scenario.advanceTo('22:00:10');
+    await scenario.phone.lockPhone();
+    await scenario.advanceTo('03:00');
+
+    await scenario.phone.unlockPhone();
+    await scenario.advanceTo('03:01');
+
+    expect(scenario.getDeviceState('lamp').power).toBe(0);
+  });
+
   it('keeps a change that the user makes meanwhile', async () => {
     const { scenario } = await startPreview();
     await scenario.advanceTo('22:00:04');
