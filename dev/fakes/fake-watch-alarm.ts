@@ -1,12 +1,13 @@
+import { EPOCH_MS } from '../../src/domain/staging/epoch';
 import type { VirtualClock } from './virtual-clock';
 import type { MotionReading } from '../../src/domain/sleep/health-samples';
+import { EPOCH_MS } from '../../src/domain/staging/epoch';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../src/domain/time/duration';
 import type { Interval, Timestamp } from '../../src/domain/time/timestamp';
 import type { WatchAlarm } from '../../src/domain/watch/watch-context';
 import type { AlarmRangMessage } from '../../src/domain/watch/watch-message';
 import type { CancelTimer } from '../../src/platform/clock';
 
-const EPOCH_MS = 30 * SECOND_MS;
 const WAKE_MOTION_G = 0.1;
 const SNOOZE_MS = 9 * MINUTE_MS;
 const RING_TIMEOUT_MS = 10 * MINUTE_MS;

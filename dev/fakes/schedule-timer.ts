@@ -1,8 +1,8 @@
 import type { VirtualClock } from './virtual-clock';
 import {
-  addDays,
-  getLocalDate,
   getWeekday,
+  getZonedDate,
+  listDates,
   resolveLocalTime,
 } from '../../src/domain/time/local-time';
 import type { Schedule } from '../../src/domain/time/schedule';
@@ -43,8 +43,8 @@ export class ScheduleTimer {
   private listCandidateTimes(): Timestamp[] {
     const { schedule, clock } = this;
     if (schedule.type === 'fixed') return [schedule.at];
-    const today = getLocalDate(clock.now(), clock.timeZone.getUtcOffsetMin(clock.now()));
-    return Array.from({ length: SEARCH_DAY_COUNT }, (_, dayIndex) => addDays(today, dayIndex))
+    const today = getZonedDate(clock.now(), clock.timeZone);
+    return listDates(today, SEARCH_DAY_COUNT)
       .filter((date) => schedule.weekdays.includes(getWeekday(date)))
       .map((date) => resolveLocalTime(date, schedule.hour * 60 + schedule.minute, clock.timeZone));
   }

@@ -1,8 +1,10 @@
-import { EPOCH_MS, type GeneratedSegment, generateStages } from './generate-stages';
+import { EPOCH_MS } from '../../src/domain/staging/epoch';
+import { generateStages, type GeneratedSegment } from './generate-stages';
 import { Random } from './random';
 import { clamp } from '../../src/domain/math/statistics';
 import type { HeartRateReading, MotionReading } from '../../src/domain/sleep/health-samples';
 import type { SleepStage } from '../../src/domain/sleep/stages';
+import { EPOCH_MS } from '../../src/domain/staging/epoch';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../src/domain/time/duration';
 import type { Interval, Timestamp } from '../../src/domain/time/timestamp';
 import type { NewBiometricSample, NewSleepSample } from '../fakes/fake-health-store';

@@ -1,9 +1,8 @@
+import { EPOCH_MS } from '../../src/domain/staging/epoch';
 import type { Random } from './random';
 import type { SleepStage } from '../../src/domain/sleep/stages';
-import { MINUTE_MS, SECOND_MS } from '../../src/domain/time/duration';
+import { MINUTE_MS } from '../../src/domain/time/duration';
 import type { Interval } from '../../src/domain/time/timestamp';
-
-export const EPOCH_MS = 30 * SECOND_MS;
 
 export interface GeneratedSegment extends Interval {
   stage: SleepStage;

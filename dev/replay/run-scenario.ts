@@ -7,7 +7,7 @@ import { listActionLog } from '../../src/database/repositories/action-log-reposi
 import { nightsTable } from '../../src/database/schema/nights';
 import type { ActionLogEntry } from '../../src/domain/recipes/action-log';
 import type { Night } from '../../src/domain/sleep/night';
-import type { Timestamp } from '../../src/domain/time/timestamp';
+import { sortByTime } from '../../src/domain/time/timestamp';
 import type { ErrorCode } from '../../src/platform/error-reporter';
 import { readSleepDebt } from '../../src/services/history/history-queries';
 import type { DeviceWrite } from '../fakes/fake-home';
@@ -73,8 +73,4 @@ async function readStoredState(
   for (const { id } of nights) actionLog.push(...(await listActionLog(transaction, id, endAt)));
   const { debtMin } = await readSleepDebt(transaction, goalMin);
   return { nights, debtMin, actionLog: sortByTime(actionLog) };
-}
-
-function sortByTime<T extends { at: Timestamp }>(items: readonly T[]): T[] {
-  return [...items].sort((first, second) => first.at - second.at);
 }

@@ -1,6 +1,6 @@
 import type { HealthJournal } from './persistence/health-journal';
 import { setWatchDead } from './watch-actions';
-import { getLocalDate } from '../../src/domain/time/local-time';
+import { getZonedDate } from '../../src/domain/time/local-time';
 import type { SimulatedPhone } from '../fakes/simulated-phone';
 import { planHistory } from '../generators/generate-history';
 
@@ -11,7 +11,7 @@ const EVENING_BRIGHTNESS_PERCENT = 80;
 export function setUpPhone(phone: SimulatedPhone, healthJournal: HealthJournal): void {
   const { timeZone } = phone.clock;
   const now = phone.clock.now();
-  const lastWakeDate = getLocalDate(now, timeZone.getUtcOffsetMin(now));
+  const lastWakeDate = getZonedDate(now, timeZone);
   for (const night of planHistory({ nightCount: HEALTH_NIGHT_COUNT, lastWakeDate, timeZone })) {
     healthJournal.addEntry({ night });
   }

@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import { format, resolveConfig } from 'prettier';
 
+import { roundToDecimals } from '../../src/domain/math/statistics';
 import { runDatasetCommand } from './run-dataset-command';
 import { createExamplesByInput, trainModels } from './train-models';
 
@@ -17,5 +18,5 @@ runDatasetCommand('stages:train', async (nights) => {
 });
 
 function roundNumber(_key: string, value: unknown): unknown {
-  return typeof value === 'number' ? Number(value.toFixed(DECIMAL_COUNT)) : value;
+  return typeof value === 'number' ? roundToDecimals(value, DECIMAL_COUNT) : value;
 }

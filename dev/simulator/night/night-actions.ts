@@ -5,8 +5,8 @@ import { EPOCH_MS } from '../../../src/domain/staging/epoch';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../src/domain/time/duration';
 import {
   addDays,
-  getLocalDate,
   getMinuteOfDay,
+  getZonedDate,
   resolveLocalTime,
 } from '../../../src/domain/time/local-time';
 import type { Timestamp } from '../../../src/domain/time/timestamp';
@@ -67,7 +67,7 @@ export async function injectStage(simulator: Simulator, stage: SleepStage): Prom
 
 export function skipToBedtime(simulator: Simulator): Promise<void> {
   const { clock } = simulator.phone;
-  const today = getLocalDate(clock.now(), clock.timeZone.getUtcOffsetMin(clock.now()));
+  const today = getZonedDate(clock.now(), clock.timeZone);
   const resolveBedtime = (dayCount: number): Timestamp =>
     resolveLocalTime(addDays(today, dayCount), BEDTIME_MINUTE, clock.timeZone);
   return skipTo(simulator, resolveBedtime(resolveBedtime(0) > clock.now() ? 0 : 1));

@@ -5,8 +5,8 @@ import { type FileSample, getWrittenOffsetMin, timeOfDaySchema, unwrapDays } fro
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../src/domain/time/duration';
 import {
   addDays,
-  getLocalDate,
   getMinuteOfDay,
+  getZonedDate,
   resolveLocalTime,
   type TimeZone,
 } from '../../../src/domain/time/local-time';
@@ -119,7 +119,7 @@ function validateDurations(samples: FileSample[], path: string): Result<FileSamp
 function moveToTonight(samples: FileSample[], now: Timestamp, timeZone: TimeZone): FileSample[] {
   const firstMinuteAt = Math.floor(getFirstStart(samples) / MINUTE_MS) * MINUTE_MS;
   const earliestAt = now - LATE_START_TOLERANCE_MS;
-  const date = getLocalDate(earliestAt, timeZone.getUtcOffsetMin(earliestAt));
+  const date = getZonedDate(earliestAt, timeZone);
   const resolveStart = (dayCount: number): Timestamp =>
     resolveLocalTime(addDays(date, dayCount), getMinuteOfDay(firstMinuteAt, 0), timeZone);
   const startAt = resolveStart(resolveStart(0) < earliestAt ? 1 : 0);

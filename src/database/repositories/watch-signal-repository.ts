@@ -1,6 +1,6 @@
 import { and, gte, lt } from 'drizzle-orm';
 
-import type { Interval, Timestamp } from '../../domain/time/timestamp';
+import { sortByTime, type Interval, type Timestamp } from '../../domain/time/timestamp';
 import type { WatchSignals } from '../../domain/watch/watch-message';
 import type { Transaction } from '../database';
 import { prepareQuery } from '../prepare-query';
@@ -55,7 +55,7 @@ function convertToRows({ heartRate, motion }: WatchSignals): SignalRow[] {
 
 function convertToSignals(rows: SignalRow[]): WatchSignals {
   const signals: WatchSignals = { heartRate: [], motion: [] };
-  for (const { at, type, value } of rows.sort((first, second) => first.at - second.at)) {
+  for (const { at, type, value } of sortByTime(rows)) {
     if (type === 'heartRate') signals.heartRate.push({ at, bpm: value });
     else signals.motion.push({ at, motionPeakG: value });
   }

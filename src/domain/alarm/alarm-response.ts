@@ -1,12 +1,9 @@
-import { type Alarm, getBackupDelayMs, SNOOZE_MIN } from './alarm';
+import { getBackupDelayMs, SNOOZE_MS, type Alarm } from './alarm';
 import type { AlarmContext, AlarmState, Occurrence } from './alarm-state';
 import { finishOccurrence } from './occurrence';
 import { applyWatchRing } from './ring';
 import { type AlarmResponse, IMMEDIATE_ALARM_DELAY_MS } from './system-alarm';
-import { MINUTE_MS } from '../time/duration';
 import type { WatchEventMessage } from '../watch/watch-message';
-
-const SNOOZE_MS = SNOOZE_MIN * MINUTE_MS;
 
 /** From Snooze on the watch to the phone's ring. */
 export function getWatchSnoozeMs(alarm: Alarm): number {

@@ -7,6 +7,7 @@ import type { Timestamp } from '../time/timestamp';
 export const WINDOW_LENGTHS_MIN = [10, 20, 30] as const;
 export const ALL_WEEKDAYS: readonly Weekday[] = [1, 2, 3, 4, 5, 6, 7];
 export const SNOOZE_MIN = 9;
+export const SNOOZE_MS = SNOOZE_MIN * MINUTE_MS;
 export const HAPTIC_BACKUP_DELAY_MIN = 2;
 
 export interface Alarm {

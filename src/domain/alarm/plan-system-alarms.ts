@@ -1,4 +1,4 @@
-import { type Alarm, getBackupDelayMs, getTargetMinuteOfDay, SNOOZE_MIN } from './alarm';
+import { getBackupDelayMs, getTargetMinuteOfDay, SNOOZE_MS, type Alarm } from './alarm';
 import { getWatchSnoozeMs } from './alarm-response';
 import { type AlarmContext, getPhoneDueAt, type Occurrence } from './alarm-state';
 import { SAME_MORNING_MS } from './occurrence';
@@ -26,7 +26,7 @@ export function planSystemAlarms(
   occurrence: Occurrence | null,
   context: AlarmContext,
 ): SystemAlarmPlan {
-  const snoozeSec = (SNOOZE_MIN * MINUTE_MS) / SECOND_MS;
+  const snoozeSec = SNOOZE_MS / SECOND_MS;
   if (!occurrence) return { current: [], dismissal: null, snoozeSec };
 
   const { alarm, timeZone } = context;

@@ -4,6 +4,7 @@ import {
   addDays,
   getLocalDate,
   getWeekday,
+  getZonedDate,
   resolveLocalTime,
   type TimeZone,
   type Weekday,
@@ -26,7 +27,7 @@ export function listTargets(
   untilAt: Timestamp,
 ): AlarmTarget[] {
   const firstDate = getLocalDate(afterAt - DAY_MS, timeZone.getUtcOffsetMin(afterAt));
-  const lastDate = getLocalDate(untilAt, timeZone.getUtcOffsetMin(untilAt));
+  const lastDate = getZonedDate(untilAt, timeZone);
   const targets: AlarmTarget[] = [];
   for (let date = firstDate; date <= lastDate; date = addDays(date, 1)) {
     const weekday = getWeekday(date);

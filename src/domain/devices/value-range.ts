@@ -1,5 +1,5 @@
 import type { ValueRange } from './device';
-import { clamp } from '../math/statistics';
+import { clamp, roundToDecimals } from '../math/statistics';
 
 /** A share of one step. With steps of 33.33, the value 100 counts as the third step. */
 const GRID_TOLERANCE = 0.01;
@@ -55,5 +55,5 @@ function getGridPosition(value: number, range: ValueRange): number {
 function getGridValue(index: number, range: ValueRange): number {
   const lastIndex = Math.floor(getGridPosition(range.max, range) + GRID_TOLERANCE);
   const value = range.min + clamp(index, 0, lastIndex) * range.step;
-  return clamp(Number(value.toFixed(VALUE_DECIMAL_COUNT)), range.min, range.max);
+  return clamp(roundToDecimals(value, VALUE_DECIMAL_COUNT), range.min, range.max);
 }

@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 
+import { roundToDecimals } from '../math/statistics';
 import type { Night } from '../sleep/night';
 import { MINUTE_MS } from '../time/duration';
 import type { Timestamp } from '../time/timestamp';
@@ -26,17 +27,17 @@ const COLUMNS: Record<string, (night: ExportedNight) => string | number | null> 
   core_min: (night) => night.coreMin,
   rem_min: (night) => night.remMin,
   awake_min: (night) => night.awakeMin,
-  efficiency_percent: (night) => roundDecimal(night.efficiency),
+  efficiency_percent: (night) => roundCell(night.efficiency),
   goal_min: (night) => night.goalMin,
   score: (night) => night.score,
-  score_duration: (night) => roundDecimal(night.scoreParts?.duration),
-  score_balance: (night) => roundDecimal(night.scoreParts?.balance),
-  score_efficiency: (night) => roundDecimal(night.scoreParts?.efficiency),
-  score_biometrics: (night) => roundDecimal(night.scoreParts?.biometrics),
-  heart_rate_bpm: (night) => roundDecimal(night.avgHr),
-  hrv_ms: (night) => roundDecimal(night.hrv),
-  wrist_temperature_celsius: (night) => roundDecimal(night.wristTemp),
-  wrist_temperature_delta_celsius: (night) => roundDecimal(night.wristTempDelta),
+  score_duration: (night) => roundCell(night.scoreParts?.duration),
+  score_balance: (night) => roundCell(night.scoreParts?.balance),
+  score_efficiency: (night) => roundCell(night.scoreParts?.efficiency),
+  score_biometrics: (night) => roundCell(night.scoreParts?.biometrics),
+  heart_rate_bpm: (night) => roundCell(night.avgHr),
+  hrv_ms: (night) => roundCell(night.hrv),
+  wrist_temperature_celsius: (night) => roundCell(night.wristTemp),
+  wrist_temperature_delta_celsius: (night) => roundCell(night.wristTempDelta),
   recipes: (night) => night.recipeNames.join(', '),
 };
 
@@ -60,6 +61,6 @@ function formatIsoTime(at: Timestamp, utcOffsetMin: number): string {
   return `${wallClock}${utcOffsetMin < 0 ? '-' : '+'}${offset}`;
 }
 
-function roundDecimal(value: number | null = null): number | null {
-  return value === null ? null : Number(value.toFixed(2));
+function roundCell(value: number | null = null): number | null {
+  return value === null ? null : roundToDecimals(value, 2);
 }

@@ -1,11 +1,12 @@
+import { roundToDecimals } from '../math/statistics';
 import type { Locale } from '../settings/locale';
 import type { TemperatureUnit } from '../settings/settings';
 import { convertDeltaToDisplayUnit, convertToDisplayUnit } from '../settings/temperature';
 import { MINUTE_MS, MINUTES_PER_DAY } from '../time/duration';
 import {
   addDays,
-  getLocalDate,
   getMinuteOfDay,
+  getZonedDate,
   type LocalDate,
   type TimeZone,
   type Weekday,
@@ -104,7 +105,7 @@ export class Formatter {
 
   /** `formatDate` for the local date of an instant. */
   formatDateAt(at: Timestamp, style: DateStyle): string {
-    return this.formatDate(getLocalDate(at, this.getUtcOffsetMin(at)), style);
+    return this.formatDate(getZonedDate(at, this.options.timeZone), style);
   }
 
   /** `Jan 4–10`, `4–10 Jan` or `Dec 28 – Jan 3`. Hermes has no `formatRange`. */
@@ -131,7 +132,7 @@ export class Formatter {
 
   /** Rounds to at most `fractionDigits`, with the phone's decimal separator: `18.5` or `18,5`. */
   formatNumber(value: number, fractionDigits = 0): string {
-    return String(Number(value.toFixed(fractionDigits)))
+    return String(roundToDecimals(value, fractionDigits))
       .replace('.', this.options.locale.decimalSeparator)
       .replace('-', MINUS_SIGN);
   }

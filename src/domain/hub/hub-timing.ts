@@ -2,7 +2,7 @@ import { HUB_TRIGGERS, type HubTrigger, type PlannedScene } from './hub-scene';
 import type { StagePredictions } from './predict-stage-times';
 import type { WakeWindow } from '../alarm/alarm';
 import { HOUR_MS, MINUTE_MS } from '../time/duration';
-import type { Timestamp } from '../time/timestamp';
+import { findEarliestAfter, type Timestamp } from '../time/timestamp';
 
 const POSTPONE_LEAD_MS = 2 * MINUTE_MS;
 const POSTPONE_STEP_MS = 10 * MINUTE_MS;
@@ -71,9 +71,8 @@ export function getNextPostponementAt(
 ): Timestamp | null {
   const deadlines = HUB_TRIGGERS.filter((trigger) => scenes.some(({ group }) => group === trigger))
     .flatMap((trigger) => timing.startTimes[trigger] ?? [])
-    .map((startAt) => startAt - POSTPONE_LEAD_MS)
-    .filter((at) => at > now);
-  return deadlines.length > 0 ? Math.min(...deadlines) : null;
+    .map((startAt) => startAt - POSTPONE_LEAD_MS);
+  return findEarliestAfter(deadlines, now);
 }
 
 export function getRestoreAt({ wakeWindow }: HubTiming, nightStartAt: Timestamp): Timestamp {

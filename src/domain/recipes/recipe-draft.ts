@@ -1,3 +1,4 @@
+import { roundToDecimals } from '../math/statistics';
 import { listDeviceAttributes } from './action-problems';
 import {
   type ActionAttribute,
@@ -90,5 +91,5 @@ function formatValueText(
   const isTemperature = attribute === 'targetTemp';
   const displayedValue = isTemperature ? convertToDisplayUnit(value, tempUnit) : value;
   const decimalCount = isTemperature && tempUnit === 'C' ? 1 : 0;
-  return String(Number(displayedValue.toFixed(decimalCount))).replace('.', decimalSeparator);
+  return String(roundToDecimals(displayedValue, decimalCount)).replace('.', decimalSeparator);
 }

@@ -7,7 +7,13 @@ import type { Formatter } from '../format/formatter';
 import type { ActiveNight, Night } from '../sleep/night';
 import { findUsualBedtimeMinute, getUsualWakeMinute } from '../sleep/usual-times';
 import { MINUTE_MS } from '../time/duration';
-import { addDays, getLocalDate, type LocalDate, resolveLocalTime } from '../time/local-time';
+import {
+  addDays,
+  getZonedDate,
+  listDates,
+  resolveLocalTime,
+  type LocalDate,
+} from '../time/local-time';
 import type { Timestamp } from '../time/timestamp';
 
 const LEAD_TIME_MS = 30 * MINUTE_MS;
@@ -31,13 +37,13 @@ export interface BedtimeInput extends Pick<AlarmStatus, 'alarm' | 'nextWindow'> 
 export function planBedtimeReminders(input: BedtimeInput): BedtimeReminder[] {
   const { activeNight, formatter, now } = input;
   const { timeZone } = formatter.options;
-  const getDate = (at: Timestamp): LocalDate => getLocalDate(at, timeZone.getUtcOffsetMin(at));
+
   const wakeWindows = listUpcomingWindows(input, timeZone, WAKE_DATE_COUNT);
   const windowsByDate = new Map(
-    wakeWindows.map((wakeWindow) => [getDate(wakeWindow.targetAt), wakeWindow]),
+    wakeWindows.map((wakeWindow) => [getZonedDate(wakeWindow.targetAt, timeZone), wakeWindow]),
   );
 
-  return Array.from({ length: WAKE_DATE_COUNT }, (_, index) => addDays(getDate(now), index))
+  return listDates(getZonedDate(now, timeZone), WAKE_DATE_COUNT)
     .map((wakeDate) => {
       const wakeWindow = windowsByDate.get(wakeDate);
       return wakeWindow ? planForAlarm(wakeWindow, input) : planForUsualBedtime(wakeDate, input);

@@ -1,7 +1,8 @@
+import { DAYS_PER_WEEK } from '../time/duration';
 import { formatBedtimeWeekday, roundMinutes } from './phrases';
 import { adviseOnWeakPart, describeWeakPart } from './score-part-advice';
 import { calculateAverage, IRREGULAR_RANGE_MIN, type WeekMetrics } from './week-metrics';
-import { DAYS_PER_WEEK, type Recommendation } from './weekly-report';
+import type { Recommendation } from './weekly-report';
 import { formatLongDuration, formatShortDuration } from '../format/duration-format';
 import type { Formatter } from '../format/formatter';
 import { getDeficitMin, SHORT_NIGHT_DEFICIT_MIN } from '../scoring/sleep-debt';

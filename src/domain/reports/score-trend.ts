@@ -3,7 +3,7 @@ import { calculateAverage } from './week-metrics';
 import { calculateMedian } from '../math/statistics';
 import { getDeficitMin, SHORT_NIGHT_DEFICIT_MIN } from '../scoring/sleep-debt';
 import type { Night } from '../sleep/night';
-import { addDays, type LocalDate } from '../time/local-time';
+import { listDates, type LocalDate } from '../time/local-time';
 
 const MIN_TREND_NIGHT_COUNT = 3;
 
@@ -30,8 +30,7 @@ export function calculateScoreTrend(
 ): ScoreTrend {
   const nightsByDate = new Map(nights.map((night) => [night.wakeDate, night]));
   return {
-    points: Array.from({ length: dayCount }, (_, index) => {
-      const wakeDate = addDays(firstDate, index);
+    points: listDates(firstDate, dayCount).map((wakeDate) => {
       const night = nightsByDate.get(wakeDate);
       return { wakeDate, nightId: night?.id ?? null, score: night?.score ?? null };
     }),

@@ -1,4 +1,4 @@
-import { calculateClockTimeSpread, type ClockTimeSpread } from './clock-times';
+import { calculateClockTimeSpread, type ClockTimeSpread } from '../time/clock-times';
 import { MIN_REPORT_NIGHT_COUNT } from './weekly-report';
 import { calculateMean, calculateMedian, calculateSum } from '../math/statistics';
 import { getDeficitMin } from '../scoring/sleep-debt';

@@ -1,7 +1,7 @@
+import { DAYS_PER_WEEK } from '../time/duration';
 import { addDays, getWeekday, type LocalDate } from '../time/local-time';
 import type { Timestamp } from '../time/timestamp';
 
-export const DAYS_PER_WEEK = 7;
 export const MIN_REPORT_NIGHT_COUNT = 3;
 
 /** The id of "Last 7 nights", which is written on demand and never stored. */
@@ -42,8 +42,4 @@ export function getPreviousWeekStart(today: LocalDate): LocalDate {
 
 export function getWeekEnd(weekStart: LocalDate): LocalDate {
   return addDays(weekStart, DAYS_PER_WEEK - 1);
-}
-
-export function listWeekDates(weekStart: LocalDate): LocalDate[] {
-  return Array.from({ length: DAYS_PER_WEEK }, (_, index) => addDays(weekStart, index));
 }

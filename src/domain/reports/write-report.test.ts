@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { listWeekDates } from './weekly-report';
+import { listDates } from '../time/local-time';
 import { writeReport } from './write-report';
 import { createNight } from '../../../dev/testing/sleep-fixtures';
 import { parseTime, TEST_TIME_ZONE } from '../../../dev/testing/test-phone';
@@ -27,7 +27,7 @@ function writeWeek(
 ) {
   return writeReport(
     {
-      dates: listWeekDates('2027-01-11'),
+      dates: listDates('2027-01-11', 7),
       nights: createNights(week),
       previousNights: createNights(previousWeek),
       goalMin: 480,

@@ -9,7 +9,7 @@ import {
 } from './night-lifecycle';
 import { MINUTE_MS } from '../time/duration';
 import { getDurationMs } from '../time/intervals';
-import { getLocalDate, type TimeZone } from '../time/local-time';
+import { getZonedDate, type TimeZone } from '../time/local-time';
 
 const MIN_UNSTARTED_NIGHT_ASLEEP_MIN = 180;
 
@@ -86,7 +86,7 @@ function getLocalTimes(
     : timeZone;
   const wakeAt = (session?.span ?? interval).endAt;
   return {
-    wakeDate: getLocalDate(wakeAt, endZone.getUtcOffsetMin(wakeAt)),
+    wakeDate: getZonedDate(wakeAt, endZone),
     startUtcOffsetMin: startZone.getUtcOffsetMin(interval.startAt),
     endUtcOffsetMin: endZone.getUtcOffsetMin(interval.endAt),
   };

@@ -10,7 +10,13 @@ import { MAX_SESSION_GAP_MS } from './sessions';
 import { clamp } from '../math/statistics';
 import { HOUR_MS, MINUTE_MS } from '../time/duration';
 import { getDurationMs, padInterval } from '../time/intervals';
-import { addDays, getLocalDate, resolveLocalTime, type TimeZone } from '../time/local-time';
+import {
+  addDays,
+  getLocalDate,
+  getZonedDate,
+  resolveLocalTime,
+  type TimeZone,
+} from '../time/local-time';
 import type { Interval, Timestamp } from '../time/timestamp';
 
 /** A night with less sleep, or with less time from Start to End, is incomplete. */
@@ -41,7 +47,7 @@ export const NO_MEASUREMENTS = {
 
 export function getAutomaticEndAt(startAt: Timestamp, timeZone: TimeZone): Timestamp {
   const earliestAt = startAt + AUTOMATIC_END_MIN_DELAY_MS;
-  const date = getLocalDate(earliestAt, timeZone.getUtcOffsetMin(earliestAt));
+  const date = getZonedDate(earliestAt, timeZone);
   const sameDayAt = resolveLocalTime(date, AUTOMATIC_END_MINUTE_OF_DAY, timeZone);
   if (sameDayAt >= earliestAt) return sameDayAt;
   return resolveLocalTime(addDays(date, 1), AUTOMATIC_END_MINUTE_OF_DAY, timeZone);

@@ -1,5 +1,5 @@
 import type { Night } from './night';
-import { calculateClockTimeSpread } from '../reports/clock-times';
+import { calculateClockTimeSpread } from '../time/clock-times';
 import { getMinuteOfDay } from '../time/local-time';
 
 const MIN_NIGHT_COUNT = 3;

@@ -1,3 +1,4 @@
+import { clipInterval, getDurationMs } from '../time/intervals';
 import { MAX_GAP_MIN, type StageEstimate } from './estimate-stages';
 import type { StageSegment } from '../sleep/health-samples';
 import { MINUTE_MS } from '../time/duration';
@@ -23,8 +24,7 @@ export function calculateEstimateAgreement(
   let agreedMs = 0;
   for (const estimated of convertRunsToSegments(runs)) {
     for (const recorded of stagedSegments) {
-      const overlapMs =
-        Math.min(estimated.endAt, recorded.endAt) - Math.max(estimated.startAt, recorded.startAt);
+      const overlapMs = getDurationMs(clipInterval(estimated, recorded));
       if (overlapMs <= 0) continue;
       comparedMs += overlapMs;
       if (estimated.stage === recorded.stage) agreedMs += overlapMs;

@@ -1,8 +1,8 @@
 import { getEpochIndex } from './epoch';
-import { calculateMean } from '../math/statistics';
+import { calculateMean, calculateStandardDeviation } from '../math/statistics';
 import type { HeartRateReading, MotionReading } from '../sleep/health-samples';
 import { DAY_MS, SECOND_MS } from '../time/duration';
-import type { Timestamp } from '../time/timestamp';
+import { sortByTime, type Timestamp } from '../time/timestamp';
 
 export const MIN_BPM = 25;
 export const MAX_BPM = 250;
@@ -62,14 +62,12 @@ export class NightSignals {
   private addHeartRate(reading: HeartRateReading): void {
     if (this.hasHeartRateNear(reading.at)) return;
     const epoch = this.upsertEpoch(reading.at);
-    epoch.heartRate.push(reading);
-    epoch.heartRate.sort((first, second) => first.at - second.at);
+    epoch.heartRate = sortByTime([...epoch.heartRate, reading]);
 
     const values = epoch.heartRate.map(({ bpm }) => bpm);
-    const meanBpm = calculateMean(values) ?? reading.bpm;
-    const variance = calculateMean(values.map((bpm) => (bpm - meanBpm) ** 2)) ?? 0;
-    epoch.meanBpm = meanBpm;
-    epoch.bpmDeviation = values.length >= DENSE_MIN_READING_COUNT ? Math.sqrt(variance) : null;
+    epoch.meanBpm = calculateMean(values);
+    epoch.bpmDeviation =
+      values.length >= DENSE_MIN_READING_COUNT ? calculateStandardDeviation(values) : null;
   }
 
   private hasHeartRateNear(at: Timestamp): boolean {

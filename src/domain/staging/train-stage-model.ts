@@ -3,7 +3,7 @@ import type { SlicedComputation } from './sliced-computation';
 import { createStageValues, type StageModel } from './stage-model';
 import type { TrainingExample } from './training-examples';
 import { addScaledInPlace, calculateDotProduct } from './vector';
-import { calculateMean, calculateSum } from '../math/statistics';
+import { calculateMean, calculateStandardDeviation, calculateSum } from '../math/statistics';
 import { SLEEP_STAGES } from '../sleep/stages';
 
 /** Relative to the mean loss per example. */
@@ -51,9 +51,8 @@ export function* trainStageModel(
 
 function calculateScale(examples: readonly TrainingExample[], name: string): FeatureScale {
   const values = examples.map(({ features }) => features[name] ?? 0);
-  const mean = calculateMean(values) ?? 0;
-  const variance = calculateMean(values.map((value) => (value - mean) ** 2)) ?? 0;
-  return { name, mean, deviation: Math.max(Math.sqrt(variance), MIN_FEATURE_DEVIATION) };
+  const deviation = Math.max(calculateStandardDeviation(values), MIN_FEATURE_DEVIATION);
+  return { name, mean: calculateMean(values) ?? 0, deviation };
 }
 
 function createRow({ features, stage }: TrainingExample, scales: readonly FeatureScale[]): Row {

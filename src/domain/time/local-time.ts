@@ -21,6 +21,13 @@ export function getLocalDate(at: Timestamp, utcOffsetMin: number): LocalDate {
   return new Date(at + utcOffsetMin * MINUTE_MS).toISOString().slice(0, 10);
 }
 
+export function getZonedDate(
+  at: Timestamp,
+  timeZone: Pick<TimeZone, 'getUtcOffsetMin'>,
+): LocalDate {
+  return getLocalDate(at, timeZone.getUtcOffsetMin(at));
+}
+
 /** Whole minutes since local midnight, 0 to 1439. */
 export function getMinuteOfDay(at: Timestamp, utcOffsetMin: number): number {
   return Math.floor(at / MINUTE_MS + utcOffsetMin) % MINUTES_PER_DAY;
@@ -28,6 +35,10 @@ export function getMinuteOfDay(at: Timestamp, utcOffsetMin: number): number {
 
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
   return getLocalDate(Date.parse(date) + dayCount * DAY_MS, 0);
+}
+
+export function listDates(firstDate: LocalDate, dayCount: number): LocalDate[] {
+  return Array.from({ length: dayCount }, (_, index) => addDays(firstDate, index));
 }
 
 /** Positive when `endDate` is after `startDate`. */

@@ -1,3 +1,4 @@
+import { SNOOZE_MS } from '../alarm/alarm';
 import type { CommandMessage, WatchCommand } from './watch-message';
 import { MINUTE_MS, SECOND_MS } from '../time/duration';
 import type { Timestamp } from '../time/timestamp';
@@ -8,7 +9,7 @@ const COMMAND_TIMEOUTS_MS: Record<WatchCommand, number> = {
   // Long enough to follow "Open Sleep Home on iPhone".
   startNight: 10 * MINUTE_MS,
   // The snooze itself is over by then.
-  snoozeAlarm: 9 * MINUTE_MS,
+  snoozeAlarm: SNOOZE_MS,
   endNight: Infinity,
   stopAlarm: Infinity,
 };

@@ -2,10 +2,10 @@ import type { Night } from '../sleep/night';
 import { getUsualWakeMinute } from '../sleep/usual-times';
 import { HOUR_MS } from '../time/duration';
 import {
-  addDays,
-  getLocalDate,
-  type LocalDate,
+  getZonedDate,
+  listDates,
   resolveLocalTime,
+  type LocalDate,
   type TimeZone,
 } from '../time/local-time';
 import type { Interval, Timestamp } from '../time/timestamp';
@@ -30,9 +30,9 @@ export interface MorningInput {
 /** Lists the mornings whose night the app has not recorded yet. */
 export function listPendingMornings(input: MorningInput): Morning[] {
   const { completeNights, knownSleepEndAt, now, timeZone } = input;
-  const today = getLocalDate(now, timeZone.getUtcOffsetMin(now));
+  const today = getZonedDate(now, timeZone);
   const wakeMinute = getUsualWakeMinute(completeNights);
-  return Array.from({ length: MORNING_COUNT }, (_, index) => addDays(today, index))
+  return listDates(today, MORNING_COUNT)
     .filter((wakeDate) => !completeNights.some((night) => night.wakeDate === wakeDate))
     .map((wakeDate) => {
       const usualWakeAt = resolveLocalTime(wakeDate, wakeMinute, timeZone);

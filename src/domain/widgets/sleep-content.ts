@@ -1,3 +1,4 @@
+import { roundToDecimals } from '../math/statistics';
 import { createStageBars } from './stage-bars';
 import type { DebtContent, NightContent, ScoreArcShare } from './widget-snapshot';
 import {
@@ -77,5 +78,5 @@ function createScoreArcs(scoreParts: ScoreParts): ScoreArcShare[] {
 }
 
 function roundFraction(fraction: number): number {
-  return Number(fraction.toFixed(3));
+  return roundToDecimals(fraction, 3);
 }

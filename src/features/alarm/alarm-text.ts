@@ -1,12 +1,10 @@
 import { type Alarm, ALL_WEEKDAYS, getTargetMinuteOfDay } from '../../domain/alarm/alarm';
 import type { Formatter } from '../../domain/format/formatter';
-import { formatPercent } from '../../domain/format/text-format';
+import { formatPercent, NO_BREAK_SPACE } from '../../domain/format/text-format';
 import { DAY_MS, MINUTE_MS } from '../../domain/time/duration';
-import { countDaysBetween, getLocalDate, type Weekday } from '../../domain/time/local-time';
+import { countDaysBetween, getZonedDate, type Weekday } from '../../domain/time/local-time';
 import type { Timestamp } from '../../domain/time/timestamp';
 import type { WatchConnection } from '../../platform/watch-session';
-
-const NO_BREAK_SPACE = '\u00a0';
 
 const WEEKDAY_SET_NAMES: Record<string, string> = {
   '1234567': 'Every day',
@@ -43,10 +41,7 @@ export function describeAlarm(alarm: Alarm, formatter: Formatter): string {
 /** `tomorrow at 7:00 AM` or `Monday, Jan 18 at 7:00 AM`. */
 export function describeTarget(targetAt: Timestamp, now: Timestamp, formatter: Formatter): string {
   const { timeZone } = formatter.options;
-  const dayCount = countDaysBetween(
-    getLocalDate(now, timeZone.getUtcOffsetMin(now)),
-    getLocalDate(targetAt, timeZone.getUtcOffsetMin(targetAt)),
-  );
+  const dayCount = countDaysBetween(getZonedDate(now, timeZone), getZonedDate(targetAt, timeZone));
   const day = ['today', 'tomorrow'][dayCount] ?? formatter.formatDateAt(targetAt, 'medium');
   return `${day} at ${formatter.formatTime(targetAt).replace(' ', NO_BREAK_SPACE)}`;
 }

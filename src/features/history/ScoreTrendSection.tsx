@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ScoreTrendView } from './ScoreTrendView';
 import { nightsTable } from '../../database/schema/nights';
 import { calculateScoreTrend } from '../../domain/reports/score-trend';
-import { addDays, getLocalDate } from '../../domain/time/local-time';
+import { addDays, getZonedDate } from '../../domain/time/local-time';
 import { readScoreTrend } from '../../services/history/history-queries';
 import { useCurrentMinute } from '../../state/use-current-minute';
 import { useDatabaseQuery } from '../../state/use-database-query';
@@ -20,7 +20,7 @@ const PERIOD_OPTIONS = [7, 30, 90].map((dayCount) => ({
 export function ScoreTrendSection(): ReactNode {
   const [dayCount, setDayCount] = useState(7);
   const now = useCurrentMinute();
-  const today = getLocalDate(now, useFormatter().options.timeZone.getUtcOffsetMin(now));
+  const today = getZonedDate(now, useFormatter().options.timeZone);
   const { data: trend, isError } = useDatabaseQuery({
     key: ['scoreTrend', today, dayCount],
     tables: [nightsTable],

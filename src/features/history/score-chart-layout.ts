@@ -1,7 +1,7 @@
 import type { Formatter } from '../../domain/format/formatter';
 import { calculateMean } from '../../domain/math/statistics';
 import type { ScoreTrend } from '../../domain/reports/score-trend';
-import { DAYS_PER_WEEK } from '../../domain/reports/weekly-report';
+import { DAYS_PER_WEEK } from '../../domain/time/duration';
 import type { LocalDate } from '../../domain/time/local-time';
 import {
   createLinearScale,

@@ -3,11 +3,8 @@ import Svg from 'react-native-svg';
 
 import { formatHoursAndMinutes, formatLongDuration } from '../../domain/format/duration-format';
 import type { Formatter } from '../../domain/format/formatter';
-import {
-  DAYS_PER_WEEK,
-  type ReportDay,
-  type WeeklyReport,
-} from '../../domain/reports/weekly-report';
+import type { ReportDay, WeeklyReport } from '../../domain/reports/weekly-report';
+import { DAYS_PER_WEEK } from '../../domain/time/duration';
 import { useFormatter } from '../../state/use-formatter';
 import { Bar } from '../../ui/charts/Bar';
 import { createLinearScale } from '../../ui/charts/chart-scale';

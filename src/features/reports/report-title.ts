@@ -1,9 +1,6 @@
 import type { Formatter } from '../../domain/format/formatter';
-import {
-  DAYS_PER_WEEK,
-  RECENT_REPORT_ID,
-  type WeeklyReport,
-} from '../../domain/reports/weekly-report';
+import { RECENT_REPORT_ID, type WeeklyReport } from '../../domain/reports/weekly-report';
+import { DAYS_PER_WEEK } from '../../domain/time/duration';
 
 /** `Last 7 nights`, `January 4–10` or `Dec 28 – Jan 3`. */
 export function formatReportTitle(

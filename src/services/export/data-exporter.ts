@@ -7,7 +7,7 @@ import {
   type RowPage,
 } from '../../database/repositories/table-repository';
 import { type ExportedNight, formatCsvHeader, formatCsvRows } from '../../domain/export/nights-csv';
-import { getLocalDate } from '../../domain/time/local-time';
+import { getZonedDate } from '../../domain/time/local-time';
 import type { PlatformResult } from '../../platform/platform-result';
 import type { ServiceContext } from '../service-context';
 
@@ -29,7 +29,7 @@ export class DataExporter {
   /** Opens the share sheet with every table as JSON, or with the nights as CSV. */
   exportData(format: ExportFormat): PlatformResult {
     const { clock, fileSharer } = this.dependencies;
-    const today = getLocalDate(clock.now(), clock.getTimeZone().getUtcOffsetMin(clock.now()));
+    const today = getZonedDate(clock.now(), clock.getTimeZone());
     return fileSharer.shareFile({
       name: `sleep-home-${today}.${format}`,
       writeContent: (appendText) =>

@@ -24,7 +24,7 @@ import type { BiometricReading, StageSegment } from '../../domain/sleep/health-s
 import type { Night } from '../../domain/sleep/night';
 import { selectLastNight } from '../../domain/sleep/night-lifecycle';
 import { countAwakenings } from '../../domain/sleep/timeline';
-import { addDays, type LocalDate } from '../../domain/time/local-time';
+import { addDays, listDates, type LocalDate } from '../../domain/time/local-time';
 
 const NIGHT_PAGE_SIZE = 30;
 /** Reaches past the naps and accidental Starts that followed the last night. */
@@ -95,6 +95,10 @@ export async function readNightDetail(
     night.wakeDate,
   );
   const nightsByDate = new Map([...earlierNights, night].map((other) => [other.wakeDate, other]));
+  const temperatureDates = listDates(
+    addDays(night.wakeDate, 1 - WRIST_TEMPERATURE_DAY_COUNT),
+    WRIST_TEMPERATURE_DAY_COUNT,
+  );
   return {
     night,
     sentence: describeNight(night, segments),
@@ -103,9 +107,9 @@ export async function readNightDetail(
     heartRate: await listBiometrics(transaction, nightId, 'heartRate'),
     hrv: await listBiometrics(transaction, nightId, 'hrv'),
     baselines: calculateBaselines(earlierNights.reverse()),
-    wristTemperatures: Array.from({ length: WRIST_TEMPERATURE_DAY_COUNT }, (_, index) => {
-      const wakeDate = addDays(night.wakeDate, index + 1 - WRIST_TEMPERATURE_DAY_COUNT);
-      return { wakeDate, deltaCelsius: nightsByDate.get(wakeDate)?.wristTempDelta ?? null };
-    }),
+    wristTemperatures: temperatureDates.map((wakeDate) => ({
+      wakeDate,
+      deltaCelsius: nightsByDate.get(wakeDate)?.wristTempDelta ?? null,
+    })),
   };
 }

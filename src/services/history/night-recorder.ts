@@ -1,5 +1,6 @@
 import { createNanoEvents } from 'nanoevents';
 
+import { findEarliestAfter } from '../../domain/time/timestamp';
 import { rebuildNights } from './rebuild-nights';
 import {
   deleteNight,
@@ -143,7 +144,7 @@ export class NightRecorder {
   private async scheduleProcessingDeadline(): Promise<void> {
     const { clock, database } = this.dependencies;
     const nights = await database.read(listProcessingNights);
-    const deadlines = nights.map(getProcessingDeadline).filter((at) => at > clock.now());
-    this.processingTimer.setDeadline(deadlines.length > 0 ? Math.min(...deadlines) : null);
+    const deadlines = nights.map(getProcessingDeadline);
+    this.processingTimer.setDeadline(findEarliestAfter(deadlines, clock.now()));
   }
 }

@@ -6,10 +6,8 @@ import {
 import { findReport, listReports, saveReport } from '../../database/repositories/report-repository';
 import { Formatter } from '../../domain/format/formatter';
 import {
-  DAYS_PER_WEEK,
   getPreviousWeekStart,
   getWeekEnd,
-  listWeekDates,
   RECENT_REPORT_ID,
   type WeeklyReport,
 } from '../../domain/reports/weekly-report';
@@ -18,11 +16,13 @@ import {
   type ReportInput,
   writeReport,
 } from '../../domain/reports/write-report';
+import { DAYS_PER_WEEK } from '../../domain/time/duration';
 import {
   addDays,
-  getLocalDate,
-  type LocalDate,
+  getZonedDate,
+  listDates,
   resolveLocalTime,
+  type LocalDate,
 } from '../../domain/time/local-time';
 import type { HistoryImporter } from '../history/history-importer';
 import type { NightRecorder } from '../history/night-recorder';
@@ -112,7 +112,7 @@ export class ReportGenerator {
     const weekEnd = getWeekEnd(weekStart);
     const previousWeekStart = addDays(weekStart, -DAYS_PER_WEEK);
     const content = this.writeContent({
-      dates: listWeekDates(weekStart),
+      dates: listDates(weekStart, DAYS_PER_WEEK),
       nights: await listCompleteNightsBetween(transaction, weekStart, weekEnd),
       previousNights: await listCompleteNightsBetween(
         transaction,
@@ -149,6 +149,6 @@ export class ReportGenerator {
 
   private getToday(): LocalDate {
     const { clock } = this.dependencies;
-    return getLocalDate(clock.now(), clock.getTimeZone().getUtcOffsetMin(clock.now()));
+    return getZonedDate(clock.now(), clock.getTimeZone());
   }
 }

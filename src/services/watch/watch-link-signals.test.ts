@@ -3,10 +3,11 @@ import { parseTime } from '../../../dev/testing/test-phone';
 import { createContextContent, launchWatchLink } from '../../../dev/testing/watch-fixtures';
 import { listWatchSignals } from '../../database/repositories/watch-signal-repository';
 import { watchMessagesTable } from '../../database/schema/watch';
+import { EPOCH_MS } from '../../domain/staging/epoch';
+import { EPOCH_MS } from '../../domain/staging/epoch';
 import { DAY_MS, MINUTE_MS } from '../../domain/time/duration';
 
 const START_AT = parseTime('22:00');
-const EPOCH_MS = 30_000;
 
 function createSignals(epochCount) {
   const times = Array.from({ length: epochCount }, (_, index) => START_AT + (index + 1) * EPOCH_MS);

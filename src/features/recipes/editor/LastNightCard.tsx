@@ -1,23 +1,22 @@
 import Moon from 'lucide-react-native/icons/moon';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useStore } from 'zustand';
 
 import { describeFirings, findWindowStart } from './firing-preview';
 import { FiringChart } from './FiringChart';
 import { listFiringTimes } from '../../../domain/recipes/firing-times';
 import type { Recipe } from '../../../domain/recipes/recipe';
 import { listRecipeTasks } from '../../../domain/recipes/recipe-tasks';
-import { getLocalDate } from '../../../domain/time/local-time';
+import { getZonedDate } from '../../../domain/time/local-time';
 import { useCurrentMinute } from '../../../state/use-current-minute';
 import { useDeviceCatalog } from '../../../state/use-device-catalog';
 import { useFormatter } from '../../../state/use-formatter';
 import { type LastNight, useLastNight } from '../../../state/use-last-night';
-import { useServices } from '../../../state/use-services';
 import { Card } from '../../../ui/Card';
 import { IconLabel } from '../../../ui/IconLabel';
 import { Text } from '../../../ui/Text';
 import { colors, spacing } from '../../../ui/theme';
+import { useAlarm } from '../../../state/use-alarm';
 
 /** Shows when `recipe` would have run on the latest recorded night. */
 export function LastNightCard({ recipe }: { recipe: Recipe }): ReactNode {
@@ -37,11 +36,11 @@ export function LastNightCard({ recipe }: { recipe: Recipe }): ReactNode {
 }
 
 function Firings({ recipe, night, segments }: LastNight & { recipe: Recipe }): ReactNode {
-  const alarm = useStore(useServices().alarmController.store, (state) => state.alarm);
+  const alarm = useAlarm();
   const formatter = useFormatter();
   const now = useCurrentMinute();
   const [firstTask] = listRecipeTasks(recipe, useDeviceCatalog());
-  const today = getLocalDate(now, formatter.options.timeZone.getUtcOffsetMin(now));
+  const today = getZonedDate(now, formatter.options.timeZone);
   const firingTimes = listFiringTimes(recipe, segments, findWindowStart(night, alarm));
 
   return (
