@@ -32,10 +32,9 @@ const getSignalsInsert = prepareQuery((transaction) =>
 /** Returns the readings that were not stored before, in time order. */
 export async function insertWatchSignals(
   transaction: Transaction,
-  deliveries: readonly WatchSignals[],
+  signals: WatchSignals,
 ): Promise<WatchSignals> {
-  if (deliveries.length === 0) return convertToSignals([]);
-  const rowsJson = JSON.stringify(deliveries.flatMap(convertToRows));
+  const rowsJson = JSON.stringify(convertToRows(signals));
   return convertToSignals(await getSignalsInsert(transaction).all({ rowsJson }));
 }
 

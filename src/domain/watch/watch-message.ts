@@ -1,5 +1,5 @@
 import type { HeartRateReading, MotionReading } from '../sleep/health-samples';
-import type { Timestamp } from '../time/timestamp';
+import { sortByTime, type Timestamp } from '../time/timestamp';
 
 export const WATCH_PROTOCOL_VERSION = 1;
 
@@ -66,4 +66,13 @@ export interface ReceivedWatchMessage {
 
 export function isEventMessage(message: WatchMessage): message is WatchEventMessage {
   return message.type === 'command' || message.type === 'alarmRang';
+}
+
+/** The readings of all `signals` messages, in time order. */
+export function mergeSignals(messages: readonly WatchMessage[]): WatchSignals {
+  const deliveries = messages.filter((message) => message.type === 'signals');
+  return {
+    heartRate: sortByTime(deliveries.flatMap(({ heartRate }) => heartRate)),
+    motion: sortByTime(deliveries.flatMap(({ motion }) => motion)),
+  };
 }

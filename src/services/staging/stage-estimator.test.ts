@@ -35,7 +35,7 @@ async function launchEstimator(phone, { isLocked = false, activeNight = night } 
 async function deliverFromWatch({ phone, database, estimator }, afterTime, untilTime) {
   const delivery = sliceReadings(readings, parseTime(afterTime), parseTime(untilTime));
   await phone.clock.advanceTo(parseTime(untilTime));
-  await database.write((transaction) => insertWatchSignals(transaction, [delivery]));
+  await database.write((transaction) => insertWatchSignals(transaction, delivery));
   estimator.handleWatchSignals(delivery);
   await phone.clock.waitForIdle();
 }

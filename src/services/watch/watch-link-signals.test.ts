@@ -4,7 +4,6 @@ import { createContextContent, launchWatchLink } from '../../../dev/testing/watc
 import { listWatchSignals } from '../../database/repositories/watch-signal-repository';
 import { watchMessagesTable } from '../../database/schema/watch';
 import { EPOCH_MS } from '../../domain/staging/epoch';
-import { EPOCH_MS } from '../../domain/staging/epoch';
 import { DAY_MS, MINUTE_MS } from '../../domain/time/duration';
 
 const START_AT = parseTime('22:00');
@@ -81,6 +80,15 @@ it.each([0, 1, 2, 3, 4, 5])('loses no reading in a crash after %i native calls',
 
   expect(await readStoredSignals(context)).toEqual(createSignals(1));
   expect(phone.watch.inbox).toEqual([]);
+});
+
+it('emits the readings that a full disk cannot store', async () => {
+  const { phone, emittedSignals } = await startTracking(1);
+  phone.storage.isDiskFull = true;
+
+  await phone.clock.advanceBy(EPOCH_MS);
+
+  expect(emittedSignals).toEqual([createSignals(1)]);
 });
 
 it('stores the readings that arrived during a full disk once it has space', async () => {

@@ -18,9 +18,10 @@ import type { Timestamp } from '../../domain/time/timestamp';
 import { isCommandStale } from '../../domain/watch/stale-command';
 import type { WatchContextContent } from '../../domain/watch/watch-context';
 import {
+  isEventMessage,
+  mergeSignals,
   type AlarmRangMessage,
   type CommandMessage,
-  isEventMessage,
   type ReceivedWatchMessage,
   type WatchEventMessage,
   type WatchMessage,
@@ -44,7 +45,7 @@ export interface WatchLinkState {
 type WaitUntil = (task: Promise<unknown>) => void;
 
 interface WatchLinkEvents {
-  /** The new readings of one inbox drain, already stored, in time order. */
+  /** The new readings of one inbox drain, in time order. Those that cannot be stored repeat. */
   signals: (signals: WatchSignals) => void;
   command: (message: CommandMessage, waitUntil: WaitUntil) => void;
   alarmRang: (message: AlarmRangMessage, waitUntil: WaitUntil) => void;
@@ -88,7 +89,9 @@ export class WatchLink {
     }
     await this.contextPublisher.acknowledgeCommands(this.listHandledCommands().map(({ id }) => id));
 
-    const processEnabledInbox = (): unknown => this.isInboxEnabled && this.processInbox();
+    const processEnabledInbox = async (): Promise<void> => {
+      if (this.isInboxEnabled) await this.processInbox();
+    };
     tasks.addSubscription(
       watchSession.subscribe((event) => {
         if (event === 'inboxChanged') {
@@ -131,8 +134,7 @@ export class WatchLink {
     this.applyLatestStatus(messages);
     for (const message of messages.filter(isEventMessage)) await this.dispatchOnce(message);
 
-    const signals = await this.storeMessages(receivedMessages);
-    if (signals.heartRate.length + signals.motion.length > 0) this.events.emit('signals', signals);
+    await this.storeAndEmitSignals(receivedMessages);
 
     const removal = await watchSession.removeInboxEntries(entryIds);
     if (removal.isErr()) errorReporter.reportError('watch_inbox_remove_failed', removal.error);
@@ -156,14 +158,20 @@ export class WatchLink {
     if (message.type === 'command') await this.contextPublisher.acknowledgeCommands([message.id]);
   }
 
-  private storeMessages(receivedMessages: readonly ReceivedWatchMessage[]): Promise<WatchSignals> {
-    const deliveries = receivedMessages
-      .map(({ message }) => message)
-      .filter((message) => message.type === 'signals');
-    return this.dependencies.database.write(async (transaction) => {
-      await insertWatchMessages(transaction, receivedMessages);
-      return insertWatchSignals(transaction, deliveries);
-    });
+  private async storeAndEmitSignals(
+    receivedMessages: readonly ReceivedWatchMessage[],
+  ): Promise<void> {
+    let signals = mergeSignals(receivedMessages.map(({ message }) => message));
+    try {
+      signals = await this.dependencies.database.write(async (transaction) => {
+        await insertWatchMessages(transaction, receivedMessages);
+        return insertWatchSignals(transaction, signals);
+      });
+    } finally {
+      // A full disk must not stop the estimates, on which recipes and the early ring depend.
+      if (signals.heartRate.length + signals.motion.length > 0)
+        this.events.emit('signals', signals);
+    }
   }
 
   private listHandledCommands(): CommandMessage[] {
