@@ -22,6 +22,17 @@ export function recordFiredScenes(state: AutomationState, now: Timestamp): Autom
   return nextState;
 }
 
+/** An outdated scene may or may not have run, so its writes are restorable but it is no firing. */
+export function recordOutdatedScenes(state: AutomationState, now: Timestamp): AutomationState {
+  const dueScenes = state.outdatedHubScenes.filter((scene) => scene.fireAt <= now);
+  if (dueScenes.length === 0) return state;
+
+  const outdatedHubScenes = state.outdatedHubScenes.filter((scene) => scene.fireAt > now);
+  return dueScenes
+    .filter(({ group }) => group !== 'wake_window')
+    .reduce(recordWrites, { ...state, outdatedHubScenes });
+}
+
 function recordSceneFiring(state: AutomationState, scene: PlannedScene): AutomationState {
   const { group, logEntries, writes } = scene;
   const powerOnWrites = writes.filter(

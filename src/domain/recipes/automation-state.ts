@@ -41,6 +41,8 @@ export interface AutomationState {
   restorePoints: RestorePoint[];
   /** The scenes on the hub that have not fired yet. */
   hubScenes: ScheduledScene[];
+  /** The earlier schedule, until its update on the hub is complete. After a crash it may still run. */
+  outdatedHubScenes: ScheduledScene[];
 }
 
 export const INITIAL_AUTOMATION_STATE: AutomationState = {
@@ -48,6 +50,7 @@ export const INITIAL_AUTOMATION_STATE: AutomationState = {
   runningActions: [],
   restorePoints: [],
   hubScenes: [],
+  outdatedHubScenes: [],
 };
 
 export function createNightProgress(nightId: string): NightProgress {

@@ -126,6 +126,7 @@ export class HubScheduler {
       await this.saveScenes(this.installer.listInstalledScenes());
       return 'failed';
     }
+    await automationState.updateState((state) => ({ ...state, outdatedHubScenes: [] }));
     if (!plannedScenes) return 'limit_reached';
     return scenes.length > 0 ? 'installed' : 'idle';
   }
@@ -151,7 +152,11 @@ export class HubScheduler {
       this.publishState({ status: 'installing' });
     const entries = hubScenes.flatMap((scene) => scene.logEntries);
     await automationState.updateState(
-      (state) => ({ ...state, hubScenes }),
+      (state) => ({
+        ...state,
+        hubScenes,
+        outdatedHubScenes: [...state.outdatedHubScenes, ...state.hubScenes],
+      }),
       (transaction) => replaceScheduledActions(transaction, entries, now),
     );
   }

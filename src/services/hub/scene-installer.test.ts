@@ -30,6 +30,19 @@ describe('SceneInstaller', () => {
     );
   });
 
+  it('leaves the room restorable when the replacement of a ramp is interrupted', async () => {
+    await forEachCrashPoint(
+      () => startHubScenario(),
+      (scenario) => scenario.observeStage('core', '22:10'),
+      async (scenario) => {
+        await scenario.advanceTo('23:00');
+        await scenario.launchApp();
+        await scenario.endNight();
+        expect(scenario.getDeviceState('thermostat').targetTemp).toBe(22);
+      },
+    );
+  });
+
   it("keeps a sunrise's steps in order when its postponement is interrupted", async () => {
     await forEachCrashPoint(
       async () => {

@@ -7,7 +7,7 @@ import {
   saveAutomationState,
 } from '../../database/repositories/automation-state-repository';
 import { StorageError } from '../../database/storage-error';
-import { recordFiredScenes } from '../../domain/hub/record-fired-scenes';
+import { recordFiredScenes, recordOutdatedScenes } from '../../domain/hub/record-fired-scenes';
 import {
   type AutomationState,
   INITIAL_AUTOMATION_STATE,
@@ -38,7 +38,8 @@ export class AutomationStateStore {
 
   /** Includes what the hub has run by now, whichever overdue timer asks first after a suspension. */
   getState(): AutomationState {
-    this.state = recordFiredScenes(this.state, this.dependencies.clock.now());
+    const now = this.dependencies.clock.now();
+    this.state = recordFiredScenes(recordOutdatedScenes(this.state, now), now);
     return this.state;
   }
 
