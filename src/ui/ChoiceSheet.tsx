@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import { Fragment, type ReactNode, useEffect, useRef, useState } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTransitionValue } from './animation';
@@ -49,7 +49,8 @@ export function ChoiceSheet<Value>({
   const insets = useSafeAreaInsets();
   const [isVisible, setIsVisible] = useState(true);
   const pressedOption = useRef<Choice<Value>>(null);
-  const offset = useTransitionValue(isVisible ? 0 : ENTRY_OFFSET, motion.sheetMs, ENTRY_OFFSET);
+  const hiddenOffset = useReducedMotion() ? 0 : ENTRY_OFFSET;
+  const offset = useTransitionValue(isVisible ? 0 : hiddenOffset, motion.sheetMs, hiddenOffset);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
   const hideSheet = (): void => setIsVisible(false);
