@@ -15,9 +15,22 @@ export const NIGHT_SUMMARY_STATES: StateSequence[] = [
       arrange: (app) => openAsEstablishedUser(app, { path: '/last-night', nightCount: 21 }),
     },
     {
+      name: 'night-chart-touched',
+      expectedText: /^Lamp off · Room/,
+      arrange: async ({ page }) => {
+        const chart = page.getByRole('img', { name: /Your night from/ });
+        await chart.scrollIntoViewIfNeeded();
+        await chart.hover();
+        await page.mouse.down();
+      },
+    },
+    {
       name: 'night-menu',
       expectedText: 'Delete night',
-      arrange: (app) => app.pressButton('More'),
+      arrange: async (app) => {
+        await app.page.mouse.up();
+        await app.pressButton('More');
+      },
     },
     {
       name: 'night-delete-dialog',
@@ -29,6 +42,7 @@ export const NIGHT_SUMMARY_STATES: StateSequence[] = [
       expectedText: 'See what made your score',
       arrange: async (app) => {
         await app.pressButton('Cancel');
+        await app.page.getByText('Time asleep').scrollIntoViewIfNeeded();
         await app.setEntitlement('none');
       },
     },

@@ -3,6 +3,9 @@ import { expect } from '@playwright/test';
 import type { AppDriver } from '../support/app-driver';
 import { PHONE_SIZES, resizeViewport } from '../support/display';
 
+/** An inactive tab stays mounted behind the active one. */
+const EXPOSED_SELECTOR = ':visible:not([aria-hidden="true"] *)';
+
 export interface ScreenState {
   /** Unique in the catalog, and the file name of the state's screenshots. */
   name: string;
@@ -25,8 +28,8 @@ export async function visitStates(
 ): Promise<void> {
   for (const state of sequence.slice(0, sequence.findLastIndex(isSelected) + 1)) {
     await state.arrange(app);
-    const text = app.page.getByText(state.expectedText).filter({ visible: true }).first();
-    await expect(text, state.name).toBeVisible();
+    const matches = app.page.getByText(state.expectedText).and(app.page.locator(EXPOSED_SELECTOR));
+    await expect(matches.first(), state.name).toBeVisible();
     if (!isSelected(state)) continue;
     await app.waitForAnimations();
     await visitState(state);

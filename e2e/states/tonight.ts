@@ -38,6 +38,16 @@ export const TONIGHT_STATES: StateSequence[] = [
       arrange: (app) => app.pressButton('Close'),
     },
     {
+      name: 'tonight-24-hour-fahrenheit',
+      expectedText: '06:30–07:00',
+      arrange: (app) =>
+        app.evaluate(async (session) => {
+          session.phone.system.locale.uses24HourClock = true;
+          await session.services.settings.updateSettings({ tempUnit: 'F' });
+          await session.relaunchApp();
+        }),
+    },
+    {
       name: 'tonight-long-names',
       expectedText: '10:50',
       arrange: async (app) => {

@@ -27,8 +27,10 @@ export async function runOnDisplay<Result>(
   { size, textScale }: Display,
   callback: () => Promise<Result>,
 ): Promise<Result> {
-  const restoreText = await page.evaluateHandle(installTextScale, textScale);
+  // Some font sizes depend on the viewport, and scaling fixes them.
   await resizeViewport(page, size);
+  const restoreText = await page.evaluateHandle(installTextScale, textScale);
+  if (textScale !== 1) await waitForLayout(page);
   const result = await callback();
   await restoreText.evaluate((restore) => restore());
   return result;
@@ -60,6 +62,10 @@ function findScrollView(page: Page): Promise<JSHandle<Element | null>> {
 
 export async function resizeViewport(page: Page, size: ViewportSize): Promise<void> {
   await page.setViewportSize(size);
+  await waitForLayout(page);
+}
+
+async function waitForLayout(page: Page): Promise<void> {
   await page.evaluate(async (frameCount) => {
     for (let index = 0; index < frameCount; index++) await new Promise(requestAnimationFrame);
   }, LAYOUT_FRAME_COUNT);
