@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+import { getTableName, type Table } from 'drizzle-orm';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import { createNanoEvents } from 'nanoevents';
 
@@ -54,6 +55,12 @@ export class Database {
       const result = await this.runTransaction(update);
       if (this.writtenTableNames.size > 0) this.events.emit('change', this.writtenTableNames);
       return result;
+    });
+  }
+
+  subscribeToTable(table: Table, listener: () => void): void {
+    this.events.on('change', (tableNames) => {
+      if (tableNames.has(getTableName(table))) listener();
     });
   }
 

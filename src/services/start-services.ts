@@ -20,7 +20,7 @@ export async function startServices(services: Services): Promise<void> {
 }
 
 async function loadStoredState(services: Services): Promise<void> {
-  await services.subscription.start();
+  services.subscription.start();
   await services.healthAccess.start();
   await services.deviceRegistry.start();
   await services.recipeLibrary.start();

@@ -43,3 +43,9 @@ export interface AlarmResponse {
   /** A watch message's `dismissedTargetAt`. Other responses are matched to a morning by `at`. */
   targetAt: Timestamp | null;
 }
+
+/**
+ * What was read back from iOS. `notification` is silenced by a muted phone. With `failed`, an
+ * enabled alarm rings only while the app runs, and a disabled one may still ring.
+ */
+export type AlarmDelivery = 'unknown' | 'off' | 'system' | 'notification' | 'failed';

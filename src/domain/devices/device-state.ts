@@ -22,6 +22,8 @@ export interface Control<Name extends Characteristic = Characteristic> {
   range: ValueRange;
 }
 
+type Setpoint = Control & { value: number };
+
 export function findLevelControl({
   ranges,
 }: DeviceWithRanges): Control<'brightness' | 'fanSpeed'> | null {
@@ -30,17 +32,16 @@ export function findLevelControl({
 }
 
 /** The temperatures that a thermostat follows in its current mode, lowest first. */
-export function listSetpoints(
-  { ranges }: DeviceWithRanges,
-  state: DeviceState,
-): (Control & { value: number })[] {
+export function listSetpoints({ ranges }: DeviceWithRanges, state: DeviceState): Setpoint[] {
   if (state.mode === 'off' || state.power === 0) return [];
-  const [target = [], heating = [], cooling = []] = (
-    ['targetTemp', 'heatingThreshold', 'coolingThreshold'] as const
-  ).map((characteristic) => {
-    const [range, value] = [ranges[characteristic], state[characteristic]];
+  const readSetpoint = (characteristic: Characteristic): Setpoint[] => {
+    const range = ranges[characteristic];
+    const value = state[characteristic];
     return range && value !== undefined ? [{ characteristic, range, value }] : [];
-  });
+  };
+  const target = readSetpoint('targetTemp');
+  const heating = readSetpoint('heatingThreshold');
+  const cooling = readSetpoint('coolingThreshold');
   const thresholds = [...heating, ...cooling];
   if (state.mode === 'auto' && thresholds.length === 2) return thresholds;
   if (target.length > 0) return target;

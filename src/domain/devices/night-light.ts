@@ -1,7 +1,7 @@
 import type { Device, DeviceCatalog, DeviceState } from './device';
 import { listMappedDevices } from './device-roles';
 import { isSameValue } from './device-state';
-import type { RampPlan, RampStep } from './ramp';
+import { POWER_OFF, POWER_ON, type RampPlan, type RampStep } from './ramp';
 import { convertPercentToLevel } from './value-range';
 import { MINUTE_MS } from '../time/duration';
 
@@ -18,7 +18,9 @@ export function selectNightLight(
   catalog: DeviceCatalog,
   chosenDeviceId: string | null,
 ): Device | null {
-  return listNightLightCandidates(catalog).find(({ id }) => id === (chosenDeviceId ?? id)) ?? null;
+  const candidates = listNightLightCandidates(catalog);
+  if (chosenDeviceId === null) return candidates[0] ?? null;
+  return candidates.find(({ id }) => id === chosenDeviceId) ?? null;
 }
 
 export function planNightLightOn(lamp: Device): RampPlan {
@@ -31,12 +33,11 @@ export function planNightLightOff(lamp: Device, state: DeviceState): RampPlan {
     isSameValue(lamp, characteristic, value, state[characteristic]),
   );
   if (!isUnchanged) return { type: 'skipped', reason: 'manual_change' };
-  return { type: 'ramp', steps: [{ offsetMs: 0, characteristic: 'power', value: 0 }] };
+  return { type: 'ramp', steps: [POWER_OFF] };
 }
 
 function listOnSteps({ ranges }: Device): RampStep[] {
-  const powerOn: RampStep = { offsetMs: 0, characteristic: 'power', value: 1 };
-  if (!ranges.brightness) return [powerOn];
+  if (!ranges.brightness) return [POWER_ON];
   const value = convertPercentToLevel(NIGHT_LIGHT_PERCENT, ranges.brightness);
-  return [{ offsetMs: 0, characteristic: 'brightness', value }, powerOn];
+  return [{ offsetMs: 0, characteristic: 'brightness', value }, POWER_ON];
 }

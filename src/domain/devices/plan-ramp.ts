@@ -3,8 +3,10 @@ import { type Control, findLevelControl } from './device-state';
 import { planThermostatRamp } from './plan-thermostat-ramp';
 import {
   countGridSlots,
-  type DeviceCommand,
   getGridOffsetMs,
+  POWER_OFF,
+  POWER_ON,
+  type DeviceCommand,
   type RampPlan,
   type RampStep,
 } from './ramp';
@@ -12,8 +14,6 @@ import { convertPercentToLevel, getMinimumLevel, listRampValues, snapToRange } f
 import { SECOND_MS } from '../time/duration';
 
 const MIN_WRITE_INTERVAL_MS = 500;
-const POWER_ON: RampStep = { offsetMs: 0, characteristic: 'power', value: 1 };
-const POWER_OFF: RampStep = { offsetMs: 0, characteristic: 'power', value: 0 };
 
 interface LevelChange {
   startLevel: number;

@@ -23,6 +23,9 @@ export interface RampStep {
   value: number;
 }
 
+export const POWER_ON: RampStep = { offsetMs: 0, characteristic: 'power', value: 1 };
+export const POWER_OFF: RampStep = { offsetMs: 0, characteristic: 'power', value: 0 };
+
 export type RampPlan =
   { type: 'ramp'; steps: RampStep[] } | { type: 'skipped'; reason: ActionReason };
 

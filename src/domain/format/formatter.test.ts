@@ -79,7 +79,7 @@ describe('dates', () => {
 
 describe('temperatures', () => {
   it('uses the decimal separator of the phone', () => {
-    expect(createFormatter(GERMAN_LOCALE).formatTemperature(18.5)).toBe('18,5 °C');
+    expect(createFormatter(GERMAN_LOCALE).formatDegrees(18.5)).toBe('18,5°');
   });
 
   it('rounds °F to whole degrees', () => {

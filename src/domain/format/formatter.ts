@@ -143,11 +143,6 @@ export class Formatter {
     return value > 0 && text !== '0' ? `+${text}` : text;
   }
 
-  /** `18.5 °C` or `65 °F`. */
-  formatTemperature(celsius: number): string {
-    return `${this.formatTemperatureValue(celsius)} ${this.formatTemperatureUnit()}`;
-  }
-
   /** `18.5°` or `65°`. */
   formatDegrees(celsius: number): string {
     return `${this.formatTemperatureValue(celsius)}°`;

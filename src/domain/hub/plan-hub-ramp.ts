@@ -1,7 +1,7 @@
 import type { DeviceState } from '../devices/device';
 import { listActiveCharacteristics } from '../devices/device-state';
 import { planRamp } from '../devices/plan-ramp';
-import { type RampStep, sampleSteps } from '../devices/ramp';
+import { POWER_OFF, sampleSteps, type RampStep } from '../devices/ramp';
 import { listStateValues } from '../devices/restore-point';
 import { isWakeAction } from '../recipes/fired-action';
 import type { DeviceTask } from '../recipes/select-recipe-actions';
@@ -15,7 +15,7 @@ export function planHubRamp(task: DeviceTask, state: DeviceState | null): RampSt
   const isWake = task.actions.some(isWakeAction);
   if (task.device.role === 'light') {
     // A level write could turn a dark lamp on, so a fade becomes a plain switch-off.
-    if (task.command.power === 'off') return [{ offsetMs: 0, characteristic: 'power', value: 0 }];
+    if (task.command.power === 'off') return [POWER_OFF];
     return isWake ? planSunrise(task, state) : [];
   }
   if (!state) return [];

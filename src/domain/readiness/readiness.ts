@@ -1,4 +1,5 @@
 import type { WakeWindow } from '../alarm/alarm';
+import type { AlarmDelivery } from '../alarm/system-alarm';
 import type { Device } from '../devices/device';
 import type { Timestamp } from '../time/timestamp';
 
@@ -15,8 +16,7 @@ export interface WatchReadiness {
 export interface AlarmReadiness {
   /** `startAt` equals `targetAt` when the alarm cannot ring early. */
   wakeWindow: WakeWindow;
-  /** What iOS holds for the alarm. */
-  delivery: 'unknown' | 'off' | 'system' | 'notification' | 'failed';
+  delivery: AlarmDelivery;
   hapticOnly: boolean;
   isWatchConfirmed: boolean;
 }

@@ -12,6 +12,12 @@ export interface NightSession extends AutomationConditions {
   night: ActiveNight;
 }
 
-export function canRunRecipes({ night, hasHealthData }: NightSession): boolean {
+export function canRunRecipes({
+  night,
+  hasHealthData,
+}: {
+  night: Pick<ActiveNight, 'entitlement' | 'isAway'>;
+  hasHealthData: boolean;
+}): boolean {
   return hasHealthData && !night.isAway && isFeatureUnlocked(night.entitlement, 'recipes');
 }

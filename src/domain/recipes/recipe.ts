@@ -72,9 +72,13 @@ export function buildRecipe(
     enabled,
     transitionSec,
     actions: input.actions.map(
-      ({ deviceId, attribute, value, unit = DEFAULT_UNITS[attribute] }) => {
-        return { id: createId(), deviceId, attribute, value, unit };
-      },
+      ({ deviceId, attribute, value, unit = DEFAULT_UNITS[attribute] }) => ({
+        id: createId(),
+        deviceId,
+        attribute,
+        value,
+        unit,
+      }),
     ),
     createdAt: updatedAt,
     updatedAt,

@@ -5,7 +5,7 @@ import { calculateAverage, IRREGULAR_RANGE_MIN, type WeekMetrics } from './week-
 import type { Recommendation } from './weekly-report';
 import { formatLongDuration, formatShortDuration } from '../format/duration-format';
 import type { Formatter } from '../format/formatter';
-import { getDeficitMin, SHORT_NIGHT_DEFICIT_MIN } from '../scoring/sleep-debt';
+import { isShortNight } from '../scoring/sleep-debt';
 
 type Rule = (metrics: WeekMetrics, formatter: Formatter) => Recommendation | null;
 
@@ -59,8 +59,7 @@ function adviseOnBedtime(
 
 function adviseOnDebt(metrics: WeekMetrics, formatter: Formatter): Recommendation | null {
   const { nights, goalMin, debtMin, debtTrendMin, mainDebtNight, lateNight } = metrics;
-  const hasShortNight =
-    mainDebtNight && getDeficitMin(mainDebtNight, goalMin) >= SHORT_NIGHT_DEFICIT_MIN;
+  const hasShortNight = mainDebtNight && isShortNight(mainDebtNight, goalMin);
   if (hasShortNight && mainDebtNight !== lateNight?.night) {
     return {
       title: `Leave more room on ${formatBedtimeWeekday(mainDebtNight, formatter)}`,

@@ -1,7 +1,7 @@
 import { spellCount } from './phrases';
 import { calculateAverage } from './week-metrics';
 import { calculateMedian } from '../math/statistics';
-import { getDeficitMin, SHORT_NIGHT_DEFICIT_MIN } from '../scoring/sleep-debt';
+import { isShortNight } from '../scoring/sleep-debt';
 import type { Night } from '../sleep/night';
 import { listDates, type LocalDate } from '../time/local-time';
 
@@ -44,9 +44,7 @@ function describeTrend(nights: readonly Night[]): string {
   if (nights.length < MIN_TREND_NIGHT_COUNT)
     return `From ${spellCount(nights.length, 'night')} so far.`;
 
-  const fullNights = nights.filter(
-    (night) => getDeficitMin(night, night.goalMin) < SHORT_NIGHT_DEFICIT_MIN,
-  );
+  const fullNights = nights.filter((night) => !isShortNight(night, night.goalMin));
   const shortCount = nights.length - fullNights.length;
   if (shortCount > nights.length / 2) return 'Most nights were short of your goal.';
 

@@ -3,7 +3,7 @@ import { MIN_REPORT_NIGHT_COUNT } from './weekly-report';
 import { calculateMean, calculateMedian, calculateSum } from '../math/statistics';
 import { getDeficitMin } from '../scoring/sleep-debt';
 import { SCORE_PART_NAMES, type ScorePartName } from '../scoring/sleep-score';
-import { getNightInterval, type Night } from '../sleep/night';
+import { getBedtimeMinute, getNightInterval, type Night } from '../sleep/night';
 import { getMinuteOfDay } from '../time/local-time';
 
 /** Bedtimes or wake times that span this much are irregular. */
@@ -47,9 +47,7 @@ export function calculateWeekMetrics(
   const hasTrend =
     previousNights.length >= MIN_REPORT_NIGHT_COUNT &&
     Math.abs(deficitChangeMin) >= DEBT_TREND_THRESHOLD_MIN;
-  const bedtimes = calculateClockTimeSpread(
-    nights.map((night) => getMinuteOfDay(night.startAt, night.startUtcOffsetMin)),
-  );
+  const bedtimes = calculateClockTimeSpread(nights.map(getBedtimeMinute));
   return {
     nights,
     goalMin,

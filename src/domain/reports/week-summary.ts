@@ -3,16 +3,14 @@ import { IRREGULAR_RANGE_MIN, type WeekMetrics } from './week-metrics';
 import type { WeeklyReport } from './weekly-report';
 import { formatHoursAndMinutes } from '../format/duration-format';
 import type { Formatter } from '../format/formatter';
-import { getDeficitMin, SHORT_NIGHT_DEFICIT_MIN } from '../scoring/sleep-debt';
+import { getDeficitMin, isShortNight, SHORT_NIGHT_DEFICIT_MIN } from '../scoring/sleep-debt';
 import { RESTLESS_EFFICIENCY_PERCENT } from '../scoring/sleep-score';
 
 export function writeHeadline(
   metrics: WeekMetrics,
 ): Pick<WeeklyReport, 'headline' | 'highlightDate'> {
   const { nights, goalMin, lateNight } = metrics;
-  const shortNights = nights.filter(
-    (night) => getDeficitMin(night, goalMin) >= SHORT_NIGHT_DEFICIT_MIN,
-  );
+  const shortNights = nights.filter((night) => isShortNight(night, goalMin));
   if (lateNight && shortNights.every((night) => night === lateNight.night)) {
     return {
       headline: 'A steady week, with one late night.',

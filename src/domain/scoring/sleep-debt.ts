@@ -29,6 +29,10 @@ export function getDeficitMin({ asleepMin }: Night, goalMin: number): number {
   return Math.max(0, goalMin - asleepMin);
 }
 
+export function isShortNight(night: Night, goalMin: number): boolean {
+  return getDeficitMin(night, goalMin) >= SHORT_NIGHT_DEFICIT_MIN;
+}
+
 /** The 14 bars of the debt chart as fractions of its height, oldest first. A missing night is 0. */
 export function calculateDeficitFractions(deficits: SleepDebt['deficits']): number[] {
   const deficitsMin = deficits.map(({ deficitMin }) => deficitMin);

@@ -1,3 +1,4 @@
+import { sortByStart } from '../time/intervals';
 import type { RecordedStage } from './stages';
 import type { Interval, Timestamp } from '../time/timestamp';
 
@@ -46,4 +47,11 @@ export interface MotionReading {
 
 export function isValidSleepSample({ startAt, endAt }: Interval, now: Timestamp): boolean {
   return endAt > startAt && startAt <= now;
+}
+
+/** The heart rate among `samples`, in time order. */
+export function listHeartRateReadings(samples: readonly HealthSample[]): HeartRateReading[] {
+  return sortByStart(samples).flatMap((sample) =>
+    sample.type === 'heartRate' ? [{ at: sample.startAt, bpm: sample.value }] : [],
+  );
 }

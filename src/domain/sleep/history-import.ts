@@ -2,7 +2,7 @@ import { DAY_MS } from '../time/duration';
 import { sortByStart } from '../time/intervals';
 import type { Interval, Timestamp } from '../time/timestamp';
 
-export const IMPORT_DAY_COUNT = 365;
+const IMPORT_DAY_COUNT = 365;
 
 /** How much history is computed in one step, which bounds its time and memory. */
 const CHUNK_DURATION_MS = 14 * DAY_MS;

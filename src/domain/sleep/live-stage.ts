@@ -1,4 +1,5 @@
-import type { SleepSample } from './health-samples';
+import { getDurationMs, getSpan } from '../time/intervals';
+import { isValidSleepSample, type SleepSample } from './health-samples';
 import type { RecordedStage } from './stages';
 import { HOUR_MS, MINUTE_MS } from '../time/duration';
 import type { Timestamp } from '../time/timestamp';
@@ -33,12 +34,11 @@ export function getHealthObservation(
 ): HealthObservation | null {
   const samples = newSamples
     .filter((sample): sample is StageSample => sample.stage !== 'inBed')
-    .filter((sample) => sample.endAt > sample.startAt && sample.startAt <= now)
+    .filter((sample) => isValidSleepSample(sample, now))
     .sort(compareByRecency);
   const newest = samples.at(-1);
   if (!newest || newest.endAt <= nightStartAt) return null;
 
-  const earliestStartAt = samples.reduce((at, sample) => Math.min(at, sample.startAt), Infinity);
   return {
     observation: {
       stage: newest.stage,
@@ -46,7 +46,7 @@ export function getHealthObservation(
       observedAt: Math.min(newest.endAt, now),
       stageStartAt: newest.startAt,
     },
-    isMorningBatch: newest.endAt - earliestStartAt > MORNING_BATCH_MIN_SPAN_MS,
+    isMorningBatch: getDurationMs(getSpan(samples)) > MORNING_BATCH_MIN_SPAN_MS,
   };
 }
 

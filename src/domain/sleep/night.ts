@@ -1,5 +1,6 @@
+import { dequal } from 'dequal';
 import type { Entitlement } from '../subscription/entitlement';
-import type { LocalDate } from '../time/local-time';
+import { getMinuteOfDay, type LocalDate } from '../time/local-time';
 import type { Interval, Timestamp } from '../time/timestamp';
 
 export type NightState = 'active' | 'processing' | 'complete' | 'incomplete' | 'nap';
@@ -87,6 +88,10 @@ export function getNightInterval({ startAt, endAt }: NightBounds): Interval {
   return { startAt, endAt: endAt ?? startAt };
 }
 
+export function getBedtimeMinute({ startAt, startUtcOffsetMin }: Night): number {
+  return getMinuteOfDay(startAt, startUtcOffsetMin);
+}
+
 export function hasNightChanged(night: Night, changes: Partial<Night>): boolean {
-  return JSON.stringify({ ...night, ...changes }) !== JSON.stringify(night);
+  return !dequal({ ...night, ...changes }, night);
 }

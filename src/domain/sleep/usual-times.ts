@@ -1,4 +1,4 @@
-import type { Night } from './night';
+import { getBedtimeMinute, type Night } from './night';
 import { calculateClockTimeSpread } from '../time/clock-times';
 import { getMinuteOfDay } from '../time/local-time';
 
@@ -7,9 +7,7 @@ const DEFAULT_WAKE_MINUTE = 7 * 60;
 
 /** The median start as a minute of the day, or `null` with fewer than 3 nights. */
 export function findUsualBedtimeMinute(completeNights: readonly Night[]): number | null {
-  return findUsualMinute(
-    completeNights.map((night) => getMinuteOfDay(night.startAt, night.startUtcOffsetMin)),
-  );
+  return findUsualMinute(completeNights.map(getBedtimeMinute));
 }
 
 /** The median end of sleep as a minute of the day, or 07:00 with fewer than 3 nights. */

@@ -4,7 +4,6 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import { AlarmReconciler, type AlarmReconcilerDependencies } from './alarm-reconciler';
 import { AlarmStorage } from './alarm-storage';
-import type { AlarmDelivery } from './system-alarm-sync';
 import { type Alarm, findAlarmError } from '../../domain/alarm/alarm';
 import { applyResponse, applyWatchMessage } from '../../domain/alarm/alarm-response';
 import { getPhase, INITIAL_ALARM_STATE, type Ring } from '../../domain/alarm/alarm-state';
@@ -16,7 +15,7 @@ import {
 import { type EarlyRingConditions, findEarlyRingReason } from '../../domain/alarm/early-ring';
 import { applyAlarmEdit, finishOccurrence } from '../../domain/alarm/occurrence';
 import { startRing } from '../../domain/alarm/ring';
-import type { AlarmResponse } from '../../domain/alarm/system-alarm';
+import type { AlarmDelivery, AlarmResponse } from '../../domain/alarm/system-alarm';
 import type { StageObservation } from '../../domain/sleep/live-stage';
 import type { ActiveNight } from '../../domain/sleep/night';
 import type { Timestamp } from '../../domain/time/timestamp';

@@ -1,9 +1,9 @@
 import { Mutex } from 'async-mutex';
 
+import type { AlarmDelivery } from '../../domain/alarm/system-alarm';
 import { AlarmRinger, type AlarmRingerDependencies, SYSTEM_ALERT_TIMEOUT_MS } from './alarm-ringer';
 import type { AlarmStorage } from './alarm-storage';
 import {
-  type AlarmDelivery,
   SystemAlarmSync,
   type SystemAlarmSyncDependencies,
   type SystemSnapshot,

@@ -1,4 +1,9 @@
-import type { AlarmResponse, SystemAlarm, SystemAlarmPlan } from '../../domain/alarm/system-alarm';
+import type {
+  AlarmDelivery,
+  AlarmResponse,
+  SystemAlarm,
+  SystemAlarmPlan,
+} from '../../domain/alarm/system-alarm';
 import type { NotificationContent } from '../../platform/notifier';
 import type { Permission } from '../../platform/permission';
 import type { ServiceContext } from '../service-context';
@@ -8,12 +13,6 @@ const ALARM_NOTIFICATION: NotificationContent = {
   body: 'Tap to snooze or stop your alarm.',
   path: '/ringing',
 };
-
-/**
- * What was read back from iOS. `notification` is silenced by a muted phone. With `failed`, an
- * enabled alarm rings only while the app runs, and a disabled one may still ring.
- */
-export type AlarmDelivery = 'unknown' | 'off' | 'system' | 'notification' | 'failed';
 
 export interface SystemSnapshot {
   permission: Permission;

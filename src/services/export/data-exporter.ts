@@ -73,12 +73,10 @@ export class DataExporter {
     const readNights = (cursor?: NightCursor): Promise<ExportedNight[]> =>
       this.readPage((transaction) => listExportedNights(transaction, now, cursor));
     appendText(formatCsvHeader());
-    for (
-      let nights = await readNights();
-      nights.length > 0;
-      nights = await readNights(nights.at(-1))
-    ) {
+    let nights = await readNights();
+    while (nights.length > 0) {
       appendText(formatCsvRows(nights));
+      nights = await readNights(nights.at(-1));
     }
   }
 

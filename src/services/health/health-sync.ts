@@ -13,14 +13,15 @@ import {
 } from '../../database/repositories/sleep-sample-repository';
 import {
   BIOMETRIC_TYPES,
+  isValidSleepSample,
+  listHeartRateReadings,
   type BiometricType,
   type HealthSample,
   type HealthSampleType,
   type HeartRateReading,
-  isValidSleepSample,
   type SleepSample,
 } from '../../domain/sleep/health-samples';
-import { getSpan, padInterval, sortByStart } from '../../domain/time/intervals';
+import { getSpan, padInterval } from '../../domain/time/intervals';
 import type { Interval } from '../../domain/time/timestamp';
 import type { PlatformResult } from '../../platform/platform-result';
 import { type RebuildDependencies, rebuildNights } from '../history/rebuild-nights';
@@ -43,7 +44,7 @@ type Dependencies = RebuildDependencies &
 export class HealthSync {
   readonly events = createNanoEvents<HealthSyncEvents>();
   private readonly mutex = new Mutex();
-  private hasUnannouncedChange = false;
+  private hasPendingChangeEvent = false;
 
   constructor(private readonly dependencies: Dependencies) {}
 
@@ -68,9 +69,9 @@ export class HealthSync {
       }
       return ok();
     });
-    // Announced last, so that listeners read a score that includes the biometrics.
-    if (this.hasUnannouncedChange) {
-      this.hasUnannouncedChange = false;
+    // Emitted last, so that listeners read a score that includes the biometrics.
+    if (this.hasPendingChangeEvent) {
+      this.hasPendingChangeEvent = false;
       this.events.emit('nightsChanged');
     }
     return result;
@@ -117,7 +118,7 @@ export class HealthSync {
     const hasChanged = await database.write((transaction) =>
       storeSleepChanges(transaction, { ...result.value, samples, queriedAt }, this.dependencies),
     );
-    this.hasUnannouncedChange ||= hasChanged;
+    this.hasPendingChangeEvent ||= hasChanged;
     return ok();
   }
 
@@ -138,7 +139,7 @@ export class HealthSync {
     const result = await refreshBiometricsBatch(this.dependencies);
     if (result.isErr()) return err(result.error);
     if (result.value === 0) return ok();
-    this.hasUnannouncedChange = true;
+    this.hasPendingChangeEvent = true;
     return this.refreshBiometrics();
   }
 
@@ -152,9 +153,7 @@ export class HealthSync {
 
   private emitHeartRate(samples: readonly HealthSample[]): void {
     const { clock, healthAccess } = this.dependencies;
-    const readings = sortByStart(samples.filter((sample) => sample.type !== 'sleep'))
-      .map(({ startAt, value }) => ({ at: startAt, bpm: value }))
-      .filter(({ at }) => at <= clock.now());
+    const readings = listHeartRateReadings(samples).filter(({ at }) => at <= clock.now());
     const newestReading = readings.at(-1);
     if (!newestReading) return;
     healthAccess.recordSample(newestReading.at);

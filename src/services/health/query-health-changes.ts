@@ -36,7 +36,8 @@ export async function queryHealthChanges(
   let anchor = await database.read((transaction) => findHealthAnchor(transaction, type));
   const samples: HealthSample[] = [];
   const deletedIds: string[] = [];
-  for (let hasMore = true; hasMore;) {
+  let hasMore = true;
+  while (hasMore) {
     const page = await healthStore.queryChanges(type, anchor, sinceAt);
     if (page.isErr()) return err(page.error);
     samples.push(...page.value.samples);

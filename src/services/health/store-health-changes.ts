@@ -27,7 +27,7 @@ interface SleepChanges extends PendingChanges {
   queriedAt: Timestamp;
 }
 
-/** Stores the changes with their anchor, and settles waiting nights. Returns whether one changed. */
+/** Stores the changes and anchor, and ends overdue processing. Returns whether a night changed. */
 export async function storeSleepChanges(
   transaction: Transaction,
   { samples, deletedIds, anchor, queriedAt }: SleepChanges,

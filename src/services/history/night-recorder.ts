@@ -82,7 +82,7 @@ export class NightRecorder {
 
   /** Resolves once the end is stored. The night leaves `processing` in the background. */
   async endNight({ id, startAt }: ActiveNight, { reason, at }: NightEnd): Promise<void> {
-    const { clock, database, settings, tasks } = this.dependencies;
+    const { clock, database, settings } = this.dependencies;
     const end = { reason, at: Math.max(at, startAt) };
     await database.write(async (transaction) => {
       const activeNight = await findNight(transaction, id);
@@ -96,13 +96,12 @@ export class NightRecorder {
         await rebuildNights(transaction, getNightInterval(night), this.dependencies);
       }
     });
-    this.events.emit('nightsChanged');
-    tasks.runInBackground('night_processing_failed', () => this.processNights());
+    this.handleStoredEnd();
   }
 
   /** Applies a tap that preceded an automatic end but reached the app after it. Ignores others. */
   async replaceAutomaticEnd(end: NightEnd): Promise<void> {
-    const { clock, database, tasks } = this.dependencies;
+    const { clock, database } = this.dependencies;
     const isReplaced = await database.write(async (transaction) => {
       const periods = await listTrackingPeriods(transaction, { startAt: end.at, endAt: end.at });
       const period = periods.find(({ endReason }) => endReason === 'automatic');
@@ -114,9 +113,7 @@ export class NightRecorder {
       await rebuildNights(transaction, getNightInterval(night), this.dependencies);
       return true;
     });
-    if (!isReplaced) return;
-    this.events.emit('nightsChanged');
-    tasks.runInBackground('night_processing_failed', () => this.processNights());
+    if (isReplaced) this.handleStoredEnd();
   }
 
   /** The health store keeps its samples, but they make no night again. Ignores an active night. */
@@ -133,6 +130,11 @@ export class NightRecorder {
       await rescoreNights(transaction, [night.wakeDate]);
     });
     this.events.emit('nightsChanged');
+  }
+
+  private handleStoredEnd(): void {
+    this.events.emit('nightsChanged');
+    this.dependencies.tasks.runInBackground('night_processing_failed', () => this.processNights());
   }
 
   private async processNights(): Promise<void> {

@@ -1,3 +1,4 @@
+import { dequal } from 'dequal';
 import { rescoreNights } from './rescore-nights';
 import type { Transaction } from '../../database/database';
 import { readRecordingStartAt } from '../../database/repositories/history-import-repository';
@@ -78,7 +79,7 @@ async function isStored(transaction: Transaction, builtNight: BuiltNight): Promi
   const { night, storedNight, mergedNights, session } = builtNight;
   if (!storedNight || mergedNights.length > 0 || hasNightChanged(storedNight, night)) return false;
   const storedSegments = await listStageSegments(transaction, night.id);
-  return JSON.stringify(storedSegments) === JSON.stringify(session?.segments ?? []);
+  return dequal(storedSegments, session?.segments ?? []);
 }
 
 async function storeNight(transaction: Transaction, builtNight: BuiltNight): Promise<void> {

@@ -1,8 +1,8 @@
+import { canRunRecipes } from '../../domain/recipes/night-session';
 import { getAutomationConditions } from './automation-conditions';
 import type { NightController } from './night-controller';
 import type { NightServices } from './night-services';
 import type { Recipe } from '../../domain/recipes/recipe';
-import { isFeatureUnlocked } from '../../domain/subscription/entitlement';
 
 type Dependencies = NightServices & { nightController: NightController };
 
@@ -46,10 +46,10 @@ function publishCurrentState(dependencies: Dependencies): Promise<void> {
 /** The recipes that can fire in the active night, or else in a night started now. */
 function listRunnableRecipes(dependencies: Dependencies): Recipe[] {
   const { awaySwitch, nightController, recipeLibrary, subscription } = dependencies;
-  const { night } = nightController.store.getState();
-  const { entitlement } = night ?? subscription.store.getState();
-  const { isAway } = night ?? awaySwitch.store.getState();
+  const night = nightController.store.getState().night ?? {
+    entitlement: subscription.store.getState().entitlement,
+    isAway: awaySwitch.store.getState().isAway,
+  };
   const { hasHealthData } = getAutomationConditions(dependencies);
-  const canRun = isFeatureUnlocked(entitlement, 'recipes') && !isAway && hasHealthData;
-  return canRun ? recipeLibrary.listEnabledRecipes() : [];
+  return canRunRecipes({ night, hasHealthData }) ? recipeLibrary.listEnabledRecipes() : [];
 }

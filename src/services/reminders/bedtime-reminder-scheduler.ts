@@ -1,5 +1,4 @@
 import { dequal } from 'dequal';
-import { getTableName } from 'drizzle-orm';
 
 import { listLatestCompleteNights } from '../../database/repositories/night-repository';
 import { nightsTable } from '../../database/schema/nights';
@@ -37,9 +36,7 @@ export class BedtimeReminderScheduler {
     subscribeToFields(settings.store, ['goalMin', 'isBedtimeReminderEnabled'], requestRefresh);
     subscribeToFields(alarmController.store, ['alarm', 'nextWindow'], requestRefresh);
     subscribeToFields(nightController.store, ['night'], requestRefresh);
-    database.events.on('change', (tableNames) => {
-      if (tableNames.has(getTableName(nightsTable))) requestRefresh();
-    });
+    database.subscribeToTable(nightsTable, requestRefresh);
     tasks.runOnForeground('reminder_refresh_failed', this.refreshReminders);
     requestRefresh();
   }

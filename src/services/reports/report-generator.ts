@@ -1,10 +1,10 @@
+import { dequal } from 'dequal';
 import type { Transaction } from '../../database/database';
 import {
   listCompleteNightsBetween,
   listLatestCompleteNights,
 } from '../../database/repositories/night-repository';
 import { findReport, listReports, saveReport } from '../../database/repositories/report-repository';
-import { Formatter } from '../../domain/format/formatter';
 import {
   getPreviousWeekStart,
   getWeekEnd,
@@ -26,6 +26,7 @@ import {
 } from '../../domain/time/local-time';
 import type { HistoryImporter } from '../history/history-importer';
 import type { NightRecorder } from '../history/night-recorder';
+import { createPhoneFormatter } from '../phone-formatter';
 import type { ServiceContext } from '../service-context';
 import type { DeadlineTimer } from '../task-runner';
 
@@ -97,7 +98,7 @@ export class ReportGenerator {
           weekStart,
         );
         const hasNewNights = storedReport
-          ? JSON.stringify(report.days) !== JSON.stringify(storedReport.days)
+          ? !dequal(report.days, storedReport.days)
           : report.nightCount > 0;
         if (hasNewNights) await saveReport(transaction, report);
       }
@@ -137,14 +138,8 @@ export class ReportGenerator {
   }
 
   private writeContent(input: Omit<ReportInput, 'goalMin'>): ReportContent {
-    const { clock, phoneSystem, settings } = this.dependencies;
-    const { goalMin, tempUnit } = settings.getSettings();
-    const formatter = new Formatter({
-      locale: phoneSystem.getLocale(),
-      timeZone: clock.getTimeZone(),
-      tempUnit,
-    });
-    return writeReport({ ...input, goalMin }, formatter);
+    const { goalMin } = this.dependencies.settings.getSettings();
+    return writeReport({ ...input, goalMin }, createPhoneFormatter(this.dependencies));
   }
 
   private getToday(): LocalDate {

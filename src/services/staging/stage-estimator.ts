@@ -6,7 +6,7 @@ import {
   saveEstimates,
 } from '../../database/repositories/stage-estimate-repository';
 import { listWatchSignals } from '../../database/repositories/watch-signal-repository';
-import type { HeartRateReading } from '../../domain/sleep/health-samples';
+import { listHeartRateReadings, type HeartRateReading } from '../../domain/sleep/health-samples';
 import type { StageObservation } from '../../domain/sleep/live-stage';
 import type { ActiveNight } from '../../domain/sleep/night';
 import { estimateStages, type StageEstimate } from '../../domain/staging/estimate-stages';
@@ -94,10 +94,7 @@ export class StageEstimator {
     const samples = await this.dependencies.healthStore.querySamples(interval, ['heartRate']);
     if (samples.isErr()) return;
 
-    const heartRate = samples.value.flatMap((sample) =>
-      sample.type === 'heartRate' ? [{ at: sample.startAt, bpm: sample.value }] : [],
-    );
-    session.signals.addReadings({ heartRate, motion: [] });
+    session.signals.addReadings({ heartRate: listHeartRateReadings(samples.value), motion: [] });
     session.hasHealthHistory = true;
   }
 

@@ -26,7 +26,7 @@ beforeEach(async () => {
   manager = new SubscriptionManager(
     await createServiceContext({ ...phone.launchProcess(), billing }),
   );
-  await manager.start();
+  manager.start();
   await phone.clock.waitForIdle();
 });
 

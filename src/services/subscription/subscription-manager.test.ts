@@ -13,7 +13,7 @@ let phone, context, manager;
 async function launchApp() {
   context = await createServiceContext(phone.launchProcess());
   manager = new SubscriptionManager(context);
-  await manager.start();
+  manager.start();
   await phone.clock.waitForIdle();
 }
 

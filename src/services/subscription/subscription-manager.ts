@@ -62,7 +62,7 @@ export class SubscriptionManager {
     );
   }
 
-  start(): Promise<void> {
+  start(): void {
     const { billing, settings, tasks } = this.dependencies;
     const { entitlement, entitlementExpiresAt, entitlementWillRenew } = settings.getSettings();
     this.store.setState({
@@ -78,7 +78,6 @@ export class SubscriptionManager {
       ),
     );
     tasks.runInBackground('entitlement_refresh_failed', () => this.renewOrExpire());
-    return Promise.resolve();
   }
 
   purchasePlan(planId: PlanId): Promise<StoreOutcome> {

@@ -1,5 +1,4 @@
 import { dequal } from 'dequal';
-import { getTableName } from 'drizzle-orm';
 
 import { readWidgetNights } from './read-widget-nights';
 import { nightsTable } from '../../database/schema/nights';
@@ -47,9 +46,7 @@ export class WidgetPublisher {
       ['entitlement', 'expiresAt', 'willRenew'],
       requestRefresh,
     );
-    database.events.on('change', (tableNames) => {
-      if (tableNames.has(getTableName(nightsTable))) requestRefresh();
-    });
+    database.subscribeToTable(nightsTable, requestRefresh);
     tasks.runOnForeground('widget_refresh_failed', () => {
       // Swift may have switched to the stale snapshot in the background.
       this.lastPublication = 'unknown';
