@@ -10,7 +10,7 @@ import {
 import { NightSignals, type SignalReadings } from '../../src/domain/staging/night-signals';
 import { SHIPPED_MODELS } from '../../src/domain/staging/shipped-models';
 import type { StageModel } from '../../src/domain/staging/stage-model';
-import { thinHeartRate } from '../../src/domain/staging/thin-heart-rate';
+import { thinHeartRate } from '../../src/domain/staging/training/thin-heart-rate';
 import { DAY_MS, MINUTE_MS } from '../../src/domain/time/duration';
 import type { Timestamp } from '../../src/domain/time/timestamp';
 import { generateNight, type GeneratedNight } from '../generators/generate-night';

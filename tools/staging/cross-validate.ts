@@ -5,7 +5,10 @@ import { PHASES_MS, selectReadings } from './select-readings';
 import { simulateNight, type DeliverySchedule } from './simulate-night';
 import { createExamplesByInput, trainModels } from './train-models';
 import { calculateMean } from '../../src/domain/math/statistics';
-import { isSparseInput, type InputType } from '../../src/domain/staging/extract-features';
+import {
+  isSparseInput,
+  type InputType,
+} from '../../src/domain/staging/extraction/extract-features';
 import { MINUTE_MS } from '../../src/domain/time/duration';
 
 const BACKGROUND_DELAY_MS = 15 * MINUTE_MS;

@@ -1,8 +1,8 @@
 import type { LabeledNight } from './read-dataset';
 import type { HeartRateReading } from '../../src/domain/sleep/health-samples';
-import type { InputType } from '../../src/domain/staging/extract-features';
+import type { InputType } from '../../src/domain/staging/extraction/extract-features';
 import type { SignalReadings } from '../../src/domain/staging/night-signals';
-import { thinHeartRate } from '../../src/domain/staging/thin-heart-rate';
+import { thinHeartRate } from '../../src/domain/staging/training/thin-heart-rate';
 import { MINUTE_MS } from '../../src/domain/time/duration';
 
 const SPARSE_INTERVAL_MS = 5 * MINUTE_MS;

@@ -1,15 +1,15 @@
 import { DatasetError } from './read-csv';
 import type { LabeledNight } from './read-dataset';
 import { PHASES_MS, selectReadings } from './select-readings';
-import { INPUT_TYPES, type InputType } from '../../src/domain/staging/extract-features';
+import { INPUT_TYPES, type InputType } from '../../src/domain/staging/extraction/extract-features';
 import { NightSignals } from '../../src/domain/staging/night-signals';
-import { runToCompletion } from '../../src/domain/staging/sliced-computation';
+import { runToCompletion } from '../../src/domain/staging/training/sliced-computation';
 import type { StageModel } from '../../src/domain/staging/stage-model';
-import { trainStageModel } from '../../src/domain/staging/train-stage-model';
+import { trainStageModel } from '../../src/domain/staging/training/train-stage-model';
 import {
   createTrainingExamples,
   type TrainingExample,
-} from '../../src/domain/staging/training-examples';
+} from '../../src/domain/staging/training/training-examples';
 
 /** Shares no factor with the 10 epochs between sparse readings, so examples cover every age. */
 const EPOCH_STRIDE = 11;

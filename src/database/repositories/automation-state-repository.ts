@@ -1,4 +1,4 @@
-import type { AutomationState } from '../../domain/recipes/automation-state';
+import type { AutomationState } from '../../domain/automation/automation-state';
 import type { Transaction } from '../database';
 import { automationStateTable } from '../schema/recipes';
 import { SINGLE_ROW_ID } from '../schema/single-row';

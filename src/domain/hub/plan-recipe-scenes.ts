@@ -5,7 +5,7 @@ import type { DeviceCatalog, DeviceState, DeviceStates } from '../devices/device
 import { getDeviceValue } from '../devices/device-state';
 import { applySteps, type RampStep } from '../devices/ramp';
 import type { ActionLogEntry } from '../recipes/action-log';
-import { findNightSkipReason, type NightProgress } from '../recipes/automation-state';
+import { findNightSkipReason, type NightProgress } from '../automation/automation-state';
 import { createLogEntry, listFiredActions } from '../recipes/fired-action';
 import type { Recipe } from '../recipes/recipe';
 import {

@@ -1,5 +1,5 @@
 import { EPOCHS_PER_MINUTE, getEpochEndAt, getEpochIndex } from './epoch';
-import { extractFeatures } from './extract-features';
+import { extractFeatures } from './extraction/extract-features';
 import type { NightSignals } from './night-signals';
 import { decideStage, type StageDecision } from './stage-decision';
 import { calculateStageProbabilities, type StageModels } from './stage-probabilities';

@@ -1,4 +1,4 @@
-import type { InputType } from './extract-features';
+import type { InputType } from './extraction/extract-features';
 import shippedWeights from './shipped-weights.json';
 import type { StageModel } from './stage-model';
 

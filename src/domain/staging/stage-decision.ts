@@ -1,4 +1,4 @@
-import { calculateDecay } from './series-statistics';
+import { calculateDecay } from './extraction/series-statistics';
 import { createStageValues, type StageValues } from './stage-model';
 import { SLEEP_STAGES, type SleepStage } from '../sleep/stages';
 

@@ -1,4 +1,4 @@
-import { isSparseInput, type EpochFeatures, type InputType } from './extract-features';
+import { isSparseInput, type EpochFeatures, type InputType } from './extraction/extract-features';
 import {
   calculateLogits,
   calculateSoftmax,

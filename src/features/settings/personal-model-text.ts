@@ -1,4 +1,4 @@
-import { MIN_TRAINING_NIGHT_COUNT } from '../../domain/staging/personal-model';
+import { MIN_TRAINING_NIGHT_COUNT } from '../../domain/staging/training/personal-model';
 
 interface PersonalModelStatus {
   /** 0 while the shipped model applies. */

@@ -15,8 +15,8 @@ import {
   predictStageTimes,
   type StagePredictions,
 } from '../../domain/hub/predict-stage-times';
-import { getOnsetRerunAt, updateProgress } from '../../domain/recipes/automation-state';
-import type { NightSession } from '../../domain/recipes/night-session';
+import { getOnsetRerunAt, updateProgress } from '../../domain/automation/automation-state';
+import type { NightSession } from '../../domain/automation/night-session';
 import type { DeviceRegistry } from '../devices/device-registry';
 import type { AutomationStateStore } from '../recipes/automation-state-store';
 import type { RecipeLibrary } from '../recipes/recipe-library';

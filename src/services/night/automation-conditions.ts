@@ -1,5 +1,5 @@
 import type { NightServices } from './night-services';
-import type { AutomationConditions } from '../../domain/recipes/night-session';
+import type { AutomationConditions } from '../../domain/automation/night-session';
 
 export function getAutomationConditions({
   alarmController,

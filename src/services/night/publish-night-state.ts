@@ -1,4 +1,4 @@
-import { canRunRecipes } from '../../domain/recipes/night-session';
+import { canRunRecipes } from '../../domain/automation/night-session';
 import { getAutomationConditions } from './automation-conditions';
 import type { NightController } from './night-controller';
 import type { NightServices } from './night-services';

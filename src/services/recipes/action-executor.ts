@@ -11,7 +11,7 @@ import {
   recordFiring,
   recordManualChange,
   recordOutcome,
-} from '../../domain/recipes/automation-transitions';
+} from '../../domain/automation/automation-transitions';
 import { createLogEntry, isWakeAction } from '../../domain/recipes/fired-action';
 import type { ActionSelection, DeviceTask } from '../../domain/recipes/select-recipe-actions';
 import { SECOND_MS } from '../../domain/time/duration';

@@ -11,7 +11,7 @@ import { recordFiredScenes, recordOutdatedScenes } from '../../domain/hub/record
 import {
   type AutomationState,
   INITIAL_AUTOMATION_STATE,
-} from '../../domain/recipes/automation-state';
+} from '../../domain/automation/automation-state';
 import { createCoalescedTask } from '../coalesced-task';
 import type { ServiceContext } from '../service-context';
 

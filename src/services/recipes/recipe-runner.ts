@@ -9,13 +9,13 @@ import {
   listOnsetRerunKeys,
   type NightProgress,
   updateProgress,
-} from '../../domain/recipes/automation-state';
+} from '../../domain/automation/automation-state';
 import {
   type FiredAction,
   isWakeAction,
   listFiredActions,
 } from '../../domain/recipes/fired-action';
-import { canRunRecipes, type NightSession } from '../../domain/recipes/night-session';
+import { canRunRecipes, type NightSession } from '../../domain/automation/night-session';
 import type { TriggerStage } from '../../domain/recipes/recipe';
 import {
   canRecipeFire,

@@ -16,11 +16,14 @@ import {
   MIN_TRAINING_NIGHT_MIN,
   trainPersonalModel,
   type RecordedNight,
-} from '../../domain/staging/personal-model';
-import { runInSlices } from '../../domain/staging/sliced-computation';
+} from '../../domain/staging/training/personal-model';
+import { runInSlices } from '../../domain/staging/training/sliced-computation';
 import type { StageModel } from '../../domain/staging/stage-model';
-import type { TrainingExample } from '../../domain/staging/training-examples';
-import { createFingerprint, MAX_TRAINING_NIGHT_COUNT } from '../../domain/staging/training-nights';
+import type { TrainingExample } from '../../domain/staging/training/training-examples';
+import {
+  createFingerprint,
+  MAX_TRAINING_NIGHT_COUNT,
+} from '../../domain/staging/training/training-nights';
 import { createCoalescedTask } from '../coalesced-task';
 import type { ServiceContext } from '../service-context';
 

@@ -1,5 +1,5 @@
-import type { HeartRateReading } from '../sleep/health-samples';
-import { sortByTime } from '../time/timestamp';
+import type { HeartRateReading } from '../../sleep/health-samples';
+import { sortByTime } from '../../time/timestamp';
 
 /** Keeps each reading that is at least `minIntervalMs` after the previous one kept. */
 export function thinHeartRate(

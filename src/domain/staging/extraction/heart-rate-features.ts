@@ -1,7 +1,7 @@
-import { EPOCHS_PER_MINUTE } from './epoch';
+import { EPOCHS_PER_MINUTE } from '../epoch';
 import { mapSeries, WINDOW_MIN, type Series } from './series';
 import { calculateQuantile, calculateRank, calculateRecentMean } from './series-statistics';
-import type { Feature } from './stage-model';
+import type { Feature } from '../stage-model';
 
 /** The longest half-life is the sleeper's own baseline, which the model weighs the others against. */
 const HALF_LIVES_MIN = [3, 10, 90];

@@ -1,4 +1,4 @@
-import { EPOCHS_PER_MINUTE } from './epoch';
+import { EPOCHS_PER_MINUTE } from '../epoch';
 import { listValues, type Series } from './series';
 
 const NEGLIGIBLE_WEIGHT = 0.01;

@@ -1,15 +1,15 @@
-import { EPOCHS_PER_MINUTE } from './epoch';
-import { NightSignals } from './night-signals';
-import { SHIPPED_MODELS } from './shipped-models';
+import { EPOCHS_PER_MINUTE } from '../epoch';
+import { NightSignals } from '../night-signals';
+import { SHIPPED_MODELS } from '../shipped-models';
 import type { SlicedComputation } from './sliced-computation';
-import type { StageModel } from './stage-model';
+import type { StageModel } from '../stage-model';
 import { thinHeartRate } from './thin-heart-rate';
 import { trainStageModel } from './train-stage-model';
 import { createTrainingExamples, type TrainingExample } from './training-examples';
-import type { HeartRateReading, StageSegment } from '../sleep/health-samples';
-import { SLEEP_STAGES } from '../sleep/stages';
-import { MINUTE_MS } from '../time/duration';
-import type { Timestamp } from '../time/timestamp';
+import type { HeartRateReading, StageSegment } from '../../sleep/health-samples';
+import { SLEEP_STAGES } from '../../sleep/stages';
+import { MINUTE_MS } from '../../time/duration';
+import type { Timestamp } from '../../time/timestamp';
 
 export const MIN_TRAINING_NIGHT_COUNT = 7;
 

@@ -1,5 +1,5 @@
 import { runToCompletion } from './sliced-computation';
-import { calculateLogits, calculateSoftmax } from './stage-model';
+import { calculateLogits, calculateSoftmax } from '../stage-model';
 import { trainStageModel } from './train-stage-model';
 
 function createExamples(stage, count, features) {

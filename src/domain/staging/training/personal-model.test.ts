@@ -1,11 +1,11 @@
 import { createNightExamples, trainPersonalModel } from './personal-model';
 import { runToCompletion } from './sliced-computation';
-import { generateNight } from '../../../dev/generators/generate-night';
+import { generateNight } from '../../../../dev/generators/generate-night';
 import {
   calculateAgreementPercent,
   estimateNight,
   generateAtypicalNight,
-} from '../../../dev/testing/staging-fixtures';
+} from '../../../../dev/testing/staging-fixtures';
 
 const history = [-7, -6, -5, -4, -3, -2, -1].map(generateAtypicalNight);
 

@@ -1,5 +1,5 @@
 import { PERSONAL_FEATURE_NAMES } from './personal-model';
-import type { Night } from '../sleep/night';
+import type { Night } from '../../sleep/night';
 
 export const MAX_TRAINING_NIGHT_COUNT = 30;
 

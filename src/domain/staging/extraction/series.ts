@@ -1,5 +1,5 @@
-import { EPOCHS_PER_MINUTE } from './epoch';
-import type { NightSignals } from './night-signals';
+import { EPOCHS_PER_MINUTE } from '../epoch';
+import type { NightSignals } from '../night-signals';
 
 /** No feature looks further back, which bounds the cost of an epoch however long the night is. */
 export const WINDOW_MIN = 180;

@@ -1,4 +1,4 @@
-import type { Feature } from './stage-model';
+import type { Feature } from '../stage-model';
 
 const MAX_ELAPSED_HOURS = 8;
 const EARLIEST_REM_MIN = 65;

@@ -1,6 +1,6 @@
 // Turning over raises the heart rate for a minute, which resembles REM sleep. These filters drop
 // such readings, so that the model can compare the heart rate with and without them.
-import type { NightSignals } from './night-signals';
+import type { NightSignals } from '../night-signals';
 import { filterSeries, type Series } from './series';
 import { calculateDecay } from './series-statistics';
 

@@ -1,10 +1,10 @@
 import { minimizeLoss, type LossEvaluation } from './minimize-loss';
 import type { SlicedComputation } from './sliced-computation';
-import { createStageValues, type StageModel } from './stage-model';
+import { createStageValues, type StageModel } from '../stage-model';
 import type { TrainingExample } from './training-examples';
 import { addScaledInPlace, calculateDotProduct } from './vector';
-import { calculateMean, calculateStandardDeviation, calculateSum } from '../math/statistics';
-import { SLEEP_STAGES } from '../sleep/stages';
+import { calculateMean, calculateStandardDeviation, calculateSum } from '../../math/statistics';
+import { SLEEP_STAGES } from '../../sleep/stages';
 
 /** Relative to the mean loss per example. */
 const L2_PENALTY = 0.003;

@@ -1,10 +1,10 @@
-import { EPOCHS_PER_MINUTE } from './epoch';
+import { EPOCHS_PER_MINUTE } from '../epoch';
 import { extractDeviationFeatures, extractHeartRateFeatures } from './heart-rate-features';
 import { removeMovement, removeSpikes } from './heart-rate-filters';
 import { extractMotionFeatures } from './motion-features';
-import type { NightSignals } from './night-signals';
+import type { NightSignals } from '../night-signals';
 import { createSeries } from './series';
-import type { Features } from './stage-model';
+import type { Features } from '../stage-model';
 import { extractTimeFeatures } from './time-features';
 
 /** With older heart rate, motion alone gives better estimates. */
