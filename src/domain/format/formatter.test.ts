@@ -1,13 +1,9 @@
-import { Formatter } from './formatter';
-import { parseTime, TEST_TIME_ZONE } from '../../../dev/testing/test-phone';
+import { createFormatter } from '../../../dev/testing/format-fixtures';
+import { parseTime } from '../../../dev/testing/test-phone';
 
 const US_LOCALE = { languageTag: 'en-US', uses24HourClock: false, decimalSeparator: '.' };
 const BRITISH_LOCALE = { languageTag: 'en-GB', uses24HourClock: true, decimalSeparator: '.' };
 const GERMAN_LOCALE = { languageTag: 'de-DE', uses24HourClock: true, decimalSeparator: ',' };
-
-function createFormatter(locale = US_LOCALE, tempUnit = 'C') {
-  return new Formatter({ locale, timeZone: TEST_TIME_ZONE, tempUnit });
-}
 
 describe('times', () => {
   it('formats an instant in the time zone', () => {
@@ -23,7 +19,7 @@ describe('times', () => {
   });
 
   it('prefers the 24-hour setting to the convention of the language', () => {
-    const formatter = createFormatter({ ...US_LOCALE, uses24HourClock: true });
+    const formatter = createFormatter({ locale: { ...US_LOCALE, uses24HourClock: true } });
 
     expect(formatter.formatTime(parseTime('00:05'))).toBe('00:05');
   });
@@ -45,7 +41,7 @@ describe('times', () => {
     ['11 PM', US_LOCALE],
     ['23:00', BRITISH_LOCALE],
   ])('labels an hour as %s', (expected, locale) => {
-    expect(createFormatter(locale).formatHour(parseTime('23:00'))).toBe(expected);
+    expect(createFormatter({ locale }).formatHour(parseTime('23:00'))).toBe(expected);
   });
 });
 
@@ -62,7 +58,7 @@ describe('dates', () => {
     ['Jan 4–10', US_LOCALE],
     ['4–10 Jan', BRITISH_LOCALE],
   ])('names the month of a range once: %s', (expected, locale) => {
-    expect(createFormatter(locale).formatDateRange('2027-01-04', '2027-01-10')).toBe(expected);
+    expect(createFormatter({ locale }).formatDateRange('2027-01-04', '2027-01-10')).toBe(expected);
   });
 
   it('names both months of a range that spans two', () => {
@@ -79,11 +75,11 @@ describe('dates', () => {
 
 describe('temperatures', () => {
   it('uses the decimal separator of the phone', () => {
-    expect(createFormatter(GERMAN_LOCALE).formatDegrees(18.5)).toBe('18,5°');
+    expect(createFormatter({ locale: GERMAN_LOCALE }).formatDegrees(18.5)).toBe('18,5°');
   });
 
   it('rounds °F to whole degrees', () => {
-    expect(createFormatter(US_LOCALE, 'F').formatDegrees(18.5)).toBe('65°');
+    expect(createFormatter({ tempUnit: 'F' }).formatDegrees(18.5)).toBe('65°');
   });
 
   it.each([

@@ -28,10 +28,8 @@ export function predictStageTimes(nights: readonly PastNight[]): StagePrediction
   const measurements = nights.map(measureStageTimes);
   const predictTime = (name: keyof StagePredictions): number => {
     const values = measurements.flatMap((measurement) => measurement[name] ?? []);
-    return (
-      (values.length >= MIN_NIGHT_COUNT ? calculateMedian(values) : null) ??
-      DEFAULT_PREDICTIONS[name]
-    );
+    const medianMs = values.length >= MIN_NIGHT_COUNT ? calculateMedian(values) : null;
+    return medianMs ?? DEFAULT_PREDICTIONS[name];
   };
   return {
     onsetAfterStartMs: predictTime('onsetAfterStartMs'),

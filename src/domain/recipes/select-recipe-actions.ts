@@ -70,7 +70,7 @@ export function findConflicts(firedActions: readonly FiredAction[]): Map<FiredAc
   return conflicts;
 }
 
-/** Settles a power action and a level of which only one means off. Within a recipe, off wins. */
+/** Decides between a power action and a level when only one means off. In one recipe, off wins. */
 function doesLevelWin(level: FiredAction, power: FiredAction): boolean {
   if (level.recipe === power.recipe) return isOffAction(level.action);
   // A brightness that cannot turn the lamp on cannot keep it on either.

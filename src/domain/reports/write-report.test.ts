@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 
+import { createFormatter } from '../../../dev/testing/format-fixtures';
 import { listDates } from '../time/local-time';
 import { writeReport } from './write-report';
 import { createNight } from '../../../dev/testing/sleep-fixtures';
-import { parseTime, TEST_TIME_ZONE } from '../../../dev/testing/test-phone';
-import { Formatter } from '../format/formatter';
+import { parseTime } from '../../../dev/testing/test-phone';
 import { calculateSleepScore } from '../scoring/sleep-score';
 
 const BASELINES = { avgHr: 50, hrv: null, wristTemp: null };
@@ -32,7 +32,7 @@ function writeWeek(
       previousNights: createNights(previousWeek),
       goalMin: 480,
     },
-    new Formatter({ locale, timeZone: TEST_TIME_ZONE, tempUnit: 'C' }),
+    createFormatter({ locale }),
   );
 }
 

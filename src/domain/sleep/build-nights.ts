@@ -48,12 +48,12 @@ function classifyLongestSession({ isStarted, asleepMin }: Night): NightState {
 
 function buildNight(match: NightMatch, { goalMin, timeZone, createId }: NightDefaults): Night {
   const { session, periods, interval, storedNight } = match;
-  const hasStoppedWaiting = storedNight?.state === 'incomplete' || isTooShortForNight(interval);
+  const isIncomplete = storedNight?.state === 'incomplete' || isTooShortForNight(interval);
   const header = {
     ...interval,
     ...getLocalTimes(match, timeZone),
     id: storedNight?.id ?? createId(),
-    state: hasStoppedWaiting ? 'incomplete' : 'processing',
+    state: isIncomplete ? 'incomplete' : 'processing',
     isStarted: periods.length > 0,
     goalMin: storedNight?.goalMin ?? goalMin,
   } satisfies Partial<Night>;

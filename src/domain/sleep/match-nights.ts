@@ -28,7 +28,7 @@ export function matchNights(
     for (const night of nights) unmatchedNights.delete(night);
     return nights;
   };
-  // Every candidate claims its own row before any of them absorbs a second one.
+  // Every candidate claims its own row before any of them merges a second one.
   return [...candidates]
     .sort(compareByPriority)
     .map((candidate) => ({ ...candidate, storedNight: claimNights(candidate, 1)[0] ?? null }))

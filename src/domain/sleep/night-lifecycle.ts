@@ -75,7 +75,7 @@ export function createStartedNight(
 }
 
 export function applyNightEnd(night: Night, { reason, at }: NightEnd, timeZone: TimeZone): Night {
-  // A tap happens where the sleeper woke. An automatic end may be noticed only after a journey.
+  // A tap happens where the sleeper woke. An automatic end may be noticed only after travel.
   const endUtcOffsetMin =
     reason === 'automatic'
       ? getRecordedZone(timeZone, night.startAt, night.startUtcOffsetMin).getUtcOffsetMin(at)

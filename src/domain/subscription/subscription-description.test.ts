@@ -1,13 +1,7 @@
+import { createFormatter } from '../../../dev/testing/format-fixtures';
 import { describeSubscription } from './subscription-description';
-import { FakePhoneSystem } from '../../../dev/fakes/fake-phone-system';
-import { createTimeZone } from '../../../dev/fakes/time-zone';
-import { Formatter } from '../format/formatter';
 
-const formatter = new Formatter({
-  locale: new FakePhoneSystem().locale,
-  timeZone: createTimeZone('America/New_York'),
-  tempUnit: 'C',
-});
+const formatter = createFormatter();
 
 const ANNUAL_SUBSCRIPTION = {
   entitlement: 'active',

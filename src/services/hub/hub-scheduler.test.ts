@@ -16,17 +16,30 @@ async function lockUntil(scenario, time) {
   await scenario.phone.unlockPhone();
 }
 
+function setOptIn(scenario, isHubScheduleEnabled) {
+  return scenario.waitForIdle(scenario.services.settings.updateSettings({ isHubScheduleEnabled }));
+}
+
 describe('installing', () => {
-  it('waits for the opt-in, and follows it during the night', async () => {
+  it('installs nothing without the opt-in', async () => {
     const scenario = await startHubScenario({ isHubScheduleEnabled: false });
-    const setOptIn = (isHubScheduleEnabled) =>
-      scenario.waitForIdle(scenario.services.settings.updateSettings({ isHubScheduleEnabled }));
+
     expect(scenario.phone.hub.maximumSceneCount).toBe(0);
+  });
 
-    await setOptIn(true);
+  it('installs the scenes after an opt-in during the night', async () => {
+    const scenario = await startHubScenario({ isHubScheduleEnabled: false });
+
+    await setOptIn(scenario, true);
+
     expect(scenario.services.hubScheduler.store.getState().status).toBe('installed');
+  });
 
-    await setOptIn(false);
+  it('removes the scenes after an opt-out during the night', async () => {
+    const scenario = await startHubScenario();
+
+    await setOptIn(scenario, false);
+
     expect(scenario.phone.hub.scenes).toEqual([]);
   });
 

@@ -16,6 +16,14 @@ async function forEachCrashPoint(prepareScenario, action, checkScenario) {
   }
 }
 
+async function failInstall() {
+  const scenario = await createHubScenario();
+  scenario.phone.hub.isFailing = true;
+  await scenario.startNight();
+  await scenario.advanceTo('22:25');
+  return scenario;
+}
+
 describe('SceneInstaller', () => {
   it('completes an interrupted install at the next launch', async () => {
     const expectedWrites = listScheduledWrites(await startHubScenario(), 'lamp');
@@ -59,13 +67,20 @@ describe('SceneInstaller', () => {
     );
   });
 
-  it('reports a failed install, logs nothing for it, and retries', async () => {
-    const scenario = await createHubScenario();
-    scenario.phone.hub.isFailing = true;
-    await scenario.startNight();
-    await scenario.advanceTo('22:25');
+  it('reports a failed install', async () => {
+    const scenario = await failInstall();
+
     expect(scenario.services.hubScheduler.store.getState().status).toBe('failed');
+  });
+
+  it('logs no action for a failed install', async () => {
+    const scenario = await failInstall();
+
     expect(await scenario.readLog()).toEqual([]);
+  });
+
+  it('retries a failed install', async () => {
+    const scenario = await failInstall();
 
     scenario.phone.hub.isFailing = false;
     await scenario.advanceTo('23:30');

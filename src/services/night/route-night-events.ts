@@ -9,7 +9,7 @@ export function routeNightEvents(services: NightServices): void {
   watchLink.events.on('signals', (signals) => {
     const newestReading = signals.heartRate.at(-1);
     if (newestReading) healthAccess.recordHeartRate(newestReading.at);
-    stageEstimator.handleWatchSignals(signals);
+    stageEstimator.handleSignals(signals);
   });
   healthSync.events.on('heartRate', (readings) => stageEstimator.handleHealthHeartRate(readings));
 

@@ -1,12 +1,9 @@
+import { createSleepSample } from '../../../dev/testing/sleep-fixtures';
 import { createTestPhone, parseTime } from '../../../dev/testing/test-phone';
 import { createServiceContext } from '../service-context';
 import { StageTracker } from './stage-tracker';
 
 const NIGHT = { id: 'night', startAt: parseTime('23:00') };
-
-function createSample(stage, start, end, source = 'watch') {
-  return { type: 'sleep', stage, source, startAt: parseTime(start), endAt: parseTime(end) };
-}
 
 function createEstimate(stage, time) {
   return { stage, source: 'estimate', observedAt: parseTime(time), stageStartAt: parseTime(time) };
@@ -27,7 +24,7 @@ async function createTrackerAt(time) {
 it('observes a health sample at its end', async () => {
   const { tracker, getLiveStage } = await createTrackerAt('02:50');
 
-  tracker.handleSleepSamples([createSample('deep', '02:10', '02:41')]);
+  tracker.handleSleepSamples([createSleepSample('deep', '02:10', '02:41')]);
 
   expect(getLiveStage()).toMatchObject({
     stage: 'deep',
@@ -38,7 +35,7 @@ it('observes a health sample at its end', async () => {
 
 it('replaces a health sample with a newer estimate', async () => {
   const { tracker, getLiveStage } = await createTrackerAt('02:50');
-  tracker.handleSleepSamples([createSample('deep', '02:10', '02:41')]);
+  tracker.handleSleepSamples([createSleepSample('deep', '02:10', '02:41')]);
 
   tracker.handleEstimate(createEstimate('core', '02:45'));
 
@@ -49,14 +46,14 @@ it('ignores a health sample that is older than the estimate', async () => {
   const { tracker, firedStages } = await createTrackerAt('02:50');
   tracker.handleEstimate(createEstimate('core', '02:45'));
 
-  tracker.handleSleepSamples([createSample('deep', '02:10', '02:41')]);
+  tracker.handleSleepSamples([createSleepSample('deep', '02:10', '02:41')]);
 
   expect(firedStages).toEqual(['core']);
 });
 
 it('prefers a health sample to an estimate of the same instant', async () => {
   const { tracker, firedStages } = await createTrackerAt('02:50');
-  tracker.handleSleepSamples([createSample('deep', '02:10', '02:50')]);
+  tracker.handleSleepSamples([createSleepSample('deep', '02:10', '02:50')]);
 
   tracker.handleEstimate(createEstimate('core', '02:50'));
 
@@ -68,7 +65,7 @@ it.each([
   ['03:26:00', undefined],
 ])('at %s shows a sample that ended at 02:41 as %s', async (time, expectedStage) => {
   const { phone, tracker, getLiveStage } = await createTrackerAt('02:50');
-  tracker.handleSleepSamples([createSample('deep', '02:10', '02:41')]);
+  tracker.handleSleepSamples([createSleepSample('deep', '02:10', '02:41')]);
 
   await phone.clock.advanceTo(parseTime(time));
 
@@ -76,10 +73,10 @@ it.each([
 });
 
 it.each([
-  ['an inBed sample', createSample('inBed', '23:00', '23:05')],
-  ['a sample from before Start', createSample('core', '22:30', '22:55')],
-  ['a sample with no duration', createSample('core', '23:05', '23:05')],
-  ['a sample with a future start', createSample('core', '23:20', '23:30')],
+  ['an inBed sample', createSleepSample('inBed', '23:00', '23:05')],
+  ['a sample from before Start', createSleepSample('core', '22:30', '22:55')],
+  ['a sample with no duration', createSleepSample('core', '23:05', '23:05')],
+  ['a sample with a future start', createSleepSample('core', '23:20', '23:30')],
 ])('does not observe %s', async (_description, sample) => {
   const { tracker, getLiveStage } = await createTrackerAt('23:10');
 
@@ -91,7 +88,7 @@ it.each([
 it('fires nothing for a sample that is delivered 45 min late', async () => {
   const { tracker, firedStages } = await createTrackerAt('03:26');
 
-  tracker.handleSleepSamples([createSample('deep', '02:10', '02:41')]);
+  tracker.handleSleepSamples([createSleepSample('deep', '02:10', '02:41')]);
 
   expect(firedStages).toEqual([]);
 });
@@ -100,8 +97,8 @@ it('fires only the newest sample of a delivery', async () => {
   const { tracker, firedStages } = await createTrackerAt('03:00');
 
   tracker.handleSleepSamples([
-    createSample('rem', '02:41', '03:00'),
-    createSample('deep', '02:10', '02:41'),
+    createSleepSample('rem', '02:41', '03:00'),
+    createSleepSample('deep', '02:10', '02:41'),
   ]);
 
   expect(firedStages).toEqual(['rem']);
@@ -111,8 +108,8 @@ it('prefers a stage to asleepUnspecified when both end together', async () => {
   const { tracker, firedStages } = await createTrackerAt('03:00');
 
   tracker.handleSleepSamples([
-    createSample('rem', '02:41', '03:00'),
-    createSample('asleepUnspecified', '02:50', '03:00', 'other'),
+    createSleepSample('rem', '02:41', '03:00'),
+    createSleepSample('asleepUnspecified', '02:50', '03:00', { source: 'other' }),
   ]);
 
   expect(firedStages).toEqual(['rem']);
@@ -122,8 +119,8 @@ it('fires nothing for the morning batch', async () => {
   const { tracker, firedStages } = await createTrackerAt('06:40');
 
   tracker.handleSleepSamples([
-    createSample('core', '23:20', '03:00'),
-    createSample('rem', '03:00', '06:35'),
+    createSleepSample('core', '23:20', '03:00'),
+    createSleepSample('rem', '03:00', '06:35'),
   ]);
 
   expect(firedStages).toEqual([]);
@@ -131,7 +128,7 @@ it('fires nothing for the morning batch', async () => {
 
 it('restores the stage after a restart without firing it again', async () => {
   const { phone, tracker } = await createTrackerAt('02:50');
-  tracker.handleSleepSamples([createSample('deep', '02:10', '02:41')]);
+  tracker.handleSleepSamples([createSleepSample('deep', '02:10', '02:41')]);
   await phone.clock.waitForIdle();
 
   const { getLiveStage, firedStages } = await launchTracker(phone);

@@ -36,7 +36,7 @@ async function deliverFromWatch({ phone, database, estimator }, afterTime, until
   const delivery = sliceReadings(readings, parseTime(afterTime), parseTime(untilTime));
   await phone.clock.advanceTo(parseTime(untilTime));
   await database.write((transaction) => insertWatchSignals(transaction, delivery));
-  estimator.handleWatchSignals(delivery);
+  estimator.handleSignals(delivery);
   await phone.clock.waitForIdle();
 }
 
@@ -89,7 +89,7 @@ describe('StageEstimator', () => {
     await app.phone.clock.advanceTo(parseTime('23:15'));
     app.phone.storage.isDiskFull = true;
 
-    app.estimator.handleWatchSignals(readings);
+    app.estimator.handleSignals(readings);
 
     expect(app.observations).toHaveLength(1);
   });
@@ -132,7 +132,7 @@ describe('StageEstimator', () => {
     await app.phone.clock.advanceTo(parseTime('23:15'));
 
     const loading = app.estimator.beginNight(night);
-    app.estimator.handleWatchSignals(sliceReadings(readings, 0, parseTime('23:15')));
+    app.estimator.handleSignals(sliceReadings(readings, 0, parseTime('23:15')));
     await loading;
 
     expect(app.observations).toMatchObject([{ observedAt: parseTime('23:15') }]);

@@ -62,13 +62,17 @@ export class StageEstimator {
     this.session = null;
   }
 
-  handleWatchSignals(readings: SignalReadings): void {
-    this.processReadings(readings);
+  handleSignals(readings: SignalReadings): void {
+    const { session } = this;
+    if (!session) return;
+    session.signals.addReadings(readings);
+    const newest = session.isLoaded ? this.estimateNewEpochs(session) : null;
+    if (newest) this.emitEstimate(newest);
   }
 
   handleHealthHeartRate(heartRate: readonly HeartRateReading[]): void {
     const { session } = this;
-    this.processReadings({ heartRate, motion: [] });
+    this.handleSignals({ heartRate, motion: [] });
     // A delivery shows that the health store is readable again.
     if (session?.isLoaded && !session.hasHealthHistory) {
       this.dependencies.tasks.runInBackground('heart_rate_load_failed', () =>
@@ -96,14 +100,6 @@ export class StageEstimator {
 
     session.signals.addReadings({ heartRate: listHeartRateReadings(samples.value), motion: [] });
     session.hasHealthHistory = true;
-  }
-
-  private processReadings(readings: SignalReadings): void {
-    const { session } = this;
-    if (!session) return;
-    session.signals.addReadings(readings);
-    const newest = session.isLoaded ? this.estimateNewEpochs(session) : null;
-    if (newest) this.emitEstimate(newest);
   }
 
   /** Returns the newest of the new estimates, if any. */

@@ -6,7 +6,7 @@ import { calculateDecay } from './series-statistics';
 
 const SPIKE_BPM = 10;
 const SPIKE_BASELINE_HALF_LIFE_MIN = 10;
-const MOVEMENT_G = 0.05;
+const MAX_STILL_PEAK_G = 0.05;
 
 /** Drops each value that is more than `SPIKE_BPM` above the recent mean before it. */
 export function removeSpikes(bpm: Series): Series {
@@ -27,7 +27,7 @@ export function removeSpikes(bpm: Series): Series {
 /** Drops each value with movement in its epoch or the minute before, unless none would remain. */
 export function removeMovement(bpm: Series, signals: NightSignals): Series {
   const isStill = (epochIndex: number): boolean =>
-    (signals.getEpoch(epochIndex)?.motionPeakG ?? 0) <= MOVEMENT_G;
+    (signals.getEpoch(epochIndex)?.motionPeakG ?? 0) <= MAX_STILL_PEAK_G;
   const filtered = filterSeries(
     bpm,
     (_, epochIndex) => isStill(epochIndex) && isStill(epochIndex - 1) && isStill(epochIndex - 2),
