@@ -54,21 +54,17 @@ export class SceneInstaller {
     const obsoleteKeys = [...this.installedScenes.keys()].filter(
       (key) => !scenes.some((scene) => scene.key === key),
     );
-    const operations: (() => PlatformResult)[] = [];
+    const newSceneCount = scenes.filter(({ key }) => !this.installedScenes.has(key)).length;
+    // Surplus scenes go first: they belong to recipes that must not run again.
+    for (const key of obsoleteKeys.splice(newSceneCount)) {
+      const result = await this.removeScene(key);
+      if (result.isErr()) return result;
+    }
     for (const scene of this.orderUpdates(scenes)) {
       const installed = this.installedScenes.get(scene.key);
-      const replacedKeys = installed ? [] : obsoleteKeys.splice(0, 1);
-      operations.push(...replacedKeys.map((key) => () => this.removeScene(key)));
-      operations.push(() =>
-        installed ? this.updateScene(scene, installed) : this.addScene(scene),
-      );
-    }
-    // Surplus scenes go first: they belong to recipes that must not run again.
-    for (const runOperation of [
-      ...obsoleteKeys.map((key) => () => this.removeScene(key)),
-      ...operations,
-    ]) {
-      const result = await runOperation();
+      const result = installed
+        ? await this.updateScene(scene, installed)
+        : await this.addScene(scene, obsoleteKeys.shift());
       if (result.isErr()) return result;
     }
     return ok();
@@ -87,7 +83,9 @@ export class SceneInstaller {
     ];
   }
 
-  private async addScene(scene: ScheduledScene): PlatformResult {
+  private async addScene(scene: ScheduledScene, replacedKey?: string): PlatformResult {
+    const removal = replacedKey === undefined ? ok() : await this.removeScene(replacedKey);
+    if (removal.isErr()) return removal;
     const { homeId, key, fireAt, writes } = scene;
     return (await this.homeHub.installScene(homeId, { key, fireAt, writes })).map(() =>
       this.confirmScene(scene),
@@ -103,8 +101,7 @@ export class SceneInstaller {
       return result.map(() => this.confirmScene(scene));
 
     // The scene lost its trigger, to an interrupted install or in the Home app.
-    const removal = await this.removeScene(scene.key);
-    return removal.isOk() ? this.addScene(scene) : removal;
+    return this.addScene(scene, scene.key);
   }
 
   private async removeScene(key: string): PlatformResult {
