@@ -49,6 +49,7 @@ it.each([
   ['APP_STORE_PRIVATE_KEY_FILE', 'package.json'],
   ['APPLE_ROOT_CERTIFICATE_FILES', 'package.json'],
   ['APP_STORE_SANDBOX_URL', 'sandbox'],
+  ['APP_STORE_PRODUCTION_URL', 'http://store.example'],
 ])('names %s when it is %s', (name, value) => {
   expect(() => loadConfig({ ...variables, [name]: value })).toThrow(name);
 });

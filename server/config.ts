@@ -48,7 +48,8 @@ export class ConfigError extends Error {}
 
 const textSchema = Joi.string().trim().empty('');
 const integerSchema = Joi.number().integer().empty('');
-const urlSchema = textSchema.uri({ scheme: ['https', 'http'] });
+// A request carries a token for the API key, so only a stand-in on loopback may use plain HTTP.
+const urlSchema = textSchema.uri().pattern(/^(https:\/\/|http:\/\/127\.0\.0\.1:\d+\/?$)/, 'HTTPS');
 const addressRangeSchema = Joi.string().ip({ version: ['ipv4', 'ipv6'], cidr: 'optional' });
 
 const variablesSchema = Joi.object<Variables>({

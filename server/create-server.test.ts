@@ -84,6 +84,15 @@ describe('rate limit', () => {
     expect((await backend.postTransaction('invalid', SECOND_CLIENT)).status).toBe(422);
   });
 
+  it('counts the addresses of one IPv6 /64 network as one client', async () => {
+    backend = await TestBackend.start({ RATE_LIMIT_PER_MINUTE: '1', TRUSTED_PROXIES: '127.0.0.1' });
+    await backend.postTransaction('invalid', { 'x-forwarded-for': '2001:db8::1' });
+
+    const response = await backend.postTransaction('invalid', { 'x-forwarded-for': '2001:db8::2' });
+
+    expect(response.status).toBe(429);
+  });
+
   it('ignores X-Forwarded-For by default', async () => {
     backend = await TestBackend.start({ RATE_LIMIT_PER_MINUTE: '1' });
     await backend.postTransaction('invalid', FIRST_CLIENT);
