@@ -1,4 +1,3 @@
-import { EPOCH_MS } from '../../src/domain/staging/epoch';
 import type { VirtualClock } from './virtual-clock';
 import type { MotionReading } from '../../src/domain/sleep/health-samples';
 import { EPOCH_MS } from '../../src/domain/staging/epoch';

@@ -6,7 +6,7 @@ import type { TriggerStage } from '../../src/domain/recipes/recipe';
 import { getNightInterval } from '../../src/domain/sleep/night';
 import { MINUTE_MS } from '../../src/domain/time/duration';
 
-const DEVICE_FIELDS = {
+export const DEVICE_FIELDS = {
   lamp: { deviceName: 'Bedside lamp', deviceRole: 'light', attribute: 'brightness' },
   thermostat: { deviceName: 'Thermostat', deviceRole: 'thermostat', attribute: 'targetTemp' },
   fan: { deviceName: 'Ceiling fan', deviceRole: 'fan', attribute: 'fanSpeed' },

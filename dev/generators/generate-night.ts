@@ -1,4 +1,3 @@
-import { EPOCH_MS } from '../../src/domain/staging/epoch';
 import { generateStages, type GeneratedSegment } from './generate-stages';
 import { Random } from './random';
 import { clamp } from '../../src/domain/math/statistics';

@@ -1,16 +1,15 @@
-import { createContext, use, useMemo } from 'react';
+import { createContext, useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import type { Simulator } from './simulator';
 import type { SimulatorState } from './simulator-state';
 import { Formatter } from '../../src/domain/format/formatter';
+import { useRequiredContext } from '../../src/state/use-required-context';
 
 export const SimulatorContext = createContext<Simulator | null>(null);
 
 export function useSimulator(): Simulator {
-  const simulator = use(SimulatorContext);
-  if (!simulator) throw new Error('useSimulator must be called inside SimulatorContext.');
-  return simulator;
+  return useRequiredContext(SimulatorContext, 'SimulatorContext');
 }
 
 export function useSimulatorState<T>(selector: (state: SimulatorState) => T): T {

@@ -1,12 +1,7 @@
 import { parseTime } from './test-phone';
 import type { ActionLogEntry } from '../../src/domain/recipes/action-log';
 import { MINUTE_MS } from '../../src/domain/time/duration';
-
-const DEVICE_FIELDS = {
-  lamp: { deviceName: 'Bedside lamp', deviceRole: 'light', attribute: 'brightness' },
-  thermostat: { deviceName: 'Thermostat', deviceRole: 'thermostat', attribute: 'targetTemp' },
-  fan: { deviceName: 'Ceiling fan', deviceRole: 'fan', attribute: 'fanSpeed' },
-} as const;
+import { DEVICE_FIELDS } from '../generators/generate-action-log';
 
 /** A successful 2 min ramp in the test night. `time` is that of `parseTime`. */
 export function createActionLogEntry(

@@ -1,6 +1,6 @@
 import { type ObservedRing, recordRings } from './record-rings';
 import { createTestApp, type TestApp, type TestAppSetup } from './test-app';
-import { parseTime, TEST_TIME_ZONE, type TestPhoneOptions } from './test-phone';
+import { formatTime, parseTime, type TestPhoneOptions } from './test-phone';
 import { listNightFirings } from '../../src/database/repositories/alarm-repository';
 import { nightsTable } from '../../src/database/schema/nights';
 import type { Alarm } from '../../src/domain/alarm/alarm';
@@ -64,10 +64,8 @@ export class AlarmScenario {
   /** Such as `06:41 tone`, `06:41:02 system` or `+1d 07:00 watch`. */
   listRings(): string[] {
     return this.rings.map(({ at, output }) => {
-      const wallClock = new Date(at + TEST_TIME_ZONE.getUtcOffsetMin(at) * MINUTE_MS);
-      const time = wallClock.toISOString().slice(11, 19).replace(/:00$/, '');
       const dayOffset = Math.floor((at - parseTime('18:00')) / DAY_MS);
-      return `${dayOffset === 0 ? '' : `+${dayOffset}d `}${time} ${output}`;
+      return `${dayOffset === 0 ? '' : `+${dayOffset}d `}${formatTime(at)} ${output}`;
     });
   }
 

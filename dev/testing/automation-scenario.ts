@@ -7,7 +7,7 @@ import { saveNight } from '../../src/database/repositories/night-repository';
 import type { WakeWindow } from '../../src/domain/alarm/alarm';
 import type { DeviceState } from '../../src/domain/devices/device';
 import type { ActionLogEntry } from '../../src/domain/recipes/action-log';
-import type { AutomationConditions } from '../../src/domain/recipes/night-session';
+import type { AutomationConditions } from '../../src/domain/automation/night-session';
 import type { RecipeInput } from '../../src/domain/recipes/recipe';
 import type { ActiveNight } from '../../src/domain/sleep/night';
 import type { RecordedStage } from '../../src/domain/sleep/stages';
@@ -28,7 +28,7 @@ export const WAKE_WINDOW: WakeWindow = {
 
 type ScenarioServices = ServiceContext & AutomationServices & { stageTracker: StageTracker };
 
-interface ScenarioOptions extends Partial<AutomationConditions> {
+export interface ScenarioOptions extends Partial<AutomationConditions> {
   /** Defaults to a lamp at 100%, a thermostat at 22 °C and a fan at 50%. */
   devices?: readonly MappedDeviceDefinition[];
   /** A later entry was updated more recently. */

@@ -1,7 +1,11 @@
-import { type AutomationScenario, createScenario, WAKE_WINDOW } from './automation-scenario';
+import {
+  type AutomationScenario,
+  createScenario,
+  type ScenarioOptions,
+  WAKE_WINDOW,
+} from './automation-scenario';
 import { createRecipe } from './home-fixtures';
-import { TEST_TIME_ZONE } from './test-phone';
-import { MINUTE_MS } from '../../src/domain/time/duration';
+import { formatTime } from './test-phone';
 
 export const DRIFT_OFF = createRecipe('asleep_onset', {
   'lamp.power': 0,
@@ -14,9 +18,7 @@ export const SUNRISE = createRecipe(
 );
 
 /** By default with both recipes above and an alarm window from 06:30 to 07:00. */
-export function createHubScenario(
-  options: Parameters<typeof createScenario>[0] = {},
-): Promise<AutomationScenario> {
+export function createHubScenario(options: ScenarioOptions = {}): Promise<AutomationScenario> {
   return createScenario({
     recipes: [DRIFT_OFF, SUNRISE],
     wakeWindow: WAKE_WINDOW,
@@ -25,9 +27,7 @@ export function createHubScenario(
   });
 }
 
-export async function startHubScenario(
-  options: Parameters<typeof createScenario>[0] = {},
-): Promise<AutomationScenario> {
+export async function startHubScenario(options: ScenarioOptions = {}): Promise<AutomationScenario> {
   const scenario = await createHubScenario(options);
   await scenario.startNight();
   return scenario;
@@ -37,12 +37,8 @@ export async function startHubScenario(
 export function listScheduledWrites({ phone }: AutomationScenario, deviceId: string): string[] {
   const scenes = [...phone.hub.scenes].sort((first, second) => first.fireAt - second.fireAt);
   return scenes.flatMap(({ fireAt, writes }) => {
-    const localDate = new Date(fireAt + TEST_TIME_ZONE.getUtcOffsetMin(fireAt) * MINUTE_MS);
     return writes
       .filter((write) => write.deviceId === deviceId)
-      .map(
-        (write) =>
-          `${localDate.toISOString().slice(11, 16)} ${write.characteristic} ${write.value}`,
-      );
+      .map((write) => `${formatTime(fireAt)} ${write.characteristic} ${write.value}`);
   });
 }

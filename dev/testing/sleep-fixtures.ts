@@ -1,5 +1,9 @@
 import { parseTime } from './test-phone';
-import type { BiometricType, SleepSample } from '../../src/domain/sleep/health-samples';
+import type {
+  BiometricType,
+  SleepSample,
+  StageSegment,
+} from '../../src/domain/sleep/health-samples';
 import type { Night, NightEndReason, TrackingPeriod } from '../../src/domain/sleep/night';
 import { addDays } from '../../src/domain/time/local-time';
 import type { NewBiometricSample, NewSleepSample } from '../fakes/fake-health-store';
@@ -18,6 +22,14 @@ export function createSleepSample(
 ): NewSleepSample {
   const startAt = parseTime(startTime, dayOffset);
   return { type: 'sleep', stage, source, startAt, endAt: parseTime(endTime, dayOffset) };
+}
+
+export function createSegment(
+  stage: StageSegment['stage'],
+  startTime: string,
+  endTime: string,
+): StageSegment {
+  return { stage, startAt: parseTime(startTime), endAt: parseTime(endTime) };
 }
 
 export function createBiometricSample(

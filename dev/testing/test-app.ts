@@ -1,8 +1,9 @@
 import { createNanoEvents } from 'nanoevents';
 
+import { createAlarm } from './alarm-fixtures';
 import { createTestPhone, type TestPhoneOptions } from './test-phone';
 import { Database, type Transaction } from '../../src/database/database';
-import { type Alarm, DEFAULT_ALARM } from '../../src/domain/alarm/alarm';
+import type { Alarm } from '../../src/domain/alarm/alarm';
 import type { RecipeInput } from '../../src/domain/recipes/recipe';
 import type { Settings } from '../../src/domain/settings/settings';
 import type { Entitlement } from '../../src/domain/subscription/entitlement';
@@ -65,9 +66,7 @@ export class TestApp {
     for (const recipe of setup.recipes ?? []) {
       await recipeLibrary.saveRecipe({ id: null, enabled: true, ...recipe });
     }
-    if (setup.alarm) {
-      await alarmController.saveAlarm({ ...DEFAULT_ALARM, enabled: true, ...setup.alarm });
-    }
+    if (setup.alarm) await alarmController.saveAlarm(createAlarm(setup.alarm));
     await phone.clock.waitForIdle();
   }
 

@@ -1,27 +1,19 @@
+import { createAlarm } from './alarm-fixtures';
 import { createFormatter } from './format-fixtures';
-import { createNight } from './sleep-fixtures';
+import { createNight, createSegment } from './sleep-fixtures';
 import { parseTime, TEST_TIME_ZONE } from './test-phone';
-import { type Alarm, DEFAULT_ALARM } from '../../src/domain/alarm/alarm';
+import type { Alarm } from '../../src/domain/alarm/alarm';
 import { findNextWindow } from '../../src/domain/alarm/wake-window';
-import type { StageSegment } from '../../src/domain/sleep/health-samples';
 import type { Timestamp } from '../../src/domain/time/timestamp';
 import type { SnapshotInput } from '../../src/domain/widgets/create-snapshots';
 import type { Timeline, WidgetNotice } from '../../src/domain/widgets/widget-snapshot';
-
-export function createSegment(
-  stage: StageSegment['stage'],
-  startTime: string,
-  endTime: string,
-): StageSegment {
-  return { stage, startAt: parseTime(startTime), endAt: parseTime(endTime) };
-}
 
 /** An alarm, by default every day at 07:00, and its first window after `now`. */
 export function createAlarmInput(
   now: Timestamp,
   overrides: Partial<Alarm> = {},
 ): Pick<SnapshotInput, 'alarm' | 'nextWindow' | 'now'> {
-  const alarm = { ...DEFAULT_ALARM, enabled: true, ...overrides };
+  const alarm = createAlarm(overrides);
   return { alarm, nextWindow: findNextWindow(alarm, TEST_TIME_ZONE, now), now };
 }
 

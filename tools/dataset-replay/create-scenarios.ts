@@ -1,6 +1,6 @@
 import type { Scenario } from '../../dev/replay/scenario';
+import { createRecipe, LAMP, THERMOSTAT, THREE_SPEED_FAN } from '../../dev/testing/home-fixtures';
 import { parseTime, TEST_TIME_ZONE } from '../../dev/testing/test-phone';
-import type { ActionAttribute, TriggerStage } from '../../src/domain/recipes/recipe';
 import { DEFAULT_GOAL_MIN } from '../../src/domain/settings/settings';
 import { HOUR_MS } from '../../src/domain/time/duration';
 import type { LabeledNight } from '../staging/read-dataset';
@@ -8,18 +8,14 @@ import type { LabeledNight } from '../staging/read-dataset';
 const NIGHT_START_AT = parseTime('23:00');
 const NO_HEALTH_DATA = { sleepSamples: [], heartRate: [], hrv: [], wristTemperature: [] };
 
-const DEVICES: Scenario['devices'] = [
-  { id: 'lamp', serviceType: 'lightbulb', power: true, brightness: 100 },
-  { id: 'thermostat', serviceType: 'thermostat', mode: 'heat', targetTemp: 22 },
-  { id: 'fan', serviceType: 'fan', power: true, fanSpeed: 3, range: { min: 0, max: 3, step: 1 } },
-];
+const DEVICES: Scenario['devices'] = [LAMP, { ...THERMOSTAT, mode: 'heat' }, THREE_SPEED_FAN];
 
 const RECIPES = [
-  createRecipe('asleep_onset', ['lamp', 'brightness', 40], ['thermostat', 'targetTemp', 19]),
-  createRecipe('core', ['fan', 'fanSpeed', 66]),
-  createRecipe('deep', ['lamp', 'brightness', 5], ['thermostat', 'targetTemp', 17]),
-  createRecipe('rem', ['fan', 'fanSpeed', 10], ['thermostat', 'targetTemp', 20]),
-  createRecipe('awake', ['lamp', 'brightness', 20]),
+  createRecipe('asleep_onset', { 'lamp.brightness': 40, 'thermostat.targetTemp': 19 }),
+  createRecipe('core', { 'fan.fanSpeed': 66 }),
+  createRecipe('deep', { 'lamp.brightness': 5, 'thermostat.targetTemp': 17 }),
+  createRecipe('rem', { 'fan.fanSpeed': 10, 'thermostat.targetTemp': 20 }),
+  createRecipe('awake', { 'lamp.brightness': 20 }),
 ];
 
 /** Delivers each scored epoch as a health sample when it ends. */
@@ -59,17 +55,5 @@ function createBedroomScenario({ durationMs }: LabeledNight): Scenario {
       { at: NIGHT_START_AT, type: 'startNight' },
       { at: nightEndAt, type: 'endNight' },
     ],
-  };
-}
-
-function createRecipe(
-  triggerStage: TriggerStage,
-  ...actions: [deviceId: string, attribute: ActionAttribute, value: number][]
-): Scenario['recipes'][number] {
-  return {
-    name: triggerStage,
-    triggerStage,
-    transitionSec: 120,
-    actions: actions.map(([deviceId, attribute, value]) => ({ deviceId, attribute, value })),
   };
 }
