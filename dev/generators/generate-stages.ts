@@ -1,6 +1,6 @@
-import { EPOCH_MS } from '../../src/domain/staging/epoch';
 import type { Random } from './random';
 import type { SleepStage } from '../../src/domain/sleep/stages';
+import { EPOCH_MS } from '../../src/domain/staging/epoch';
 import { MINUTE_MS } from '../../src/domain/time/duration';
 import type { Interval } from '../../src/domain/time/timestamp';
 

@@ -3,8 +3,8 @@ import type { LabeledNight } from './read-dataset';
 import { PHASES_MS, selectReadings } from './select-readings';
 import { INPUT_TYPES, type InputType } from '../../src/domain/staging/extraction/extract-features';
 import { NightSignals } from '../../src/domain/staging/night-signals';
-import { runToCompletion } from '../../src/domain/staging/training/sliced-computation';
 import type { StageModel } from '../../src/domain/staging/stage-model';
+import { runToCompletion } from '../../src/domain/staging/training/sliced-computation';
 import { trainStageModel } from '../../src/domain/staging/training/train-stage-model';
 import {
   createTrainingExamples,

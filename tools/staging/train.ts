@@ -3,9 +3,9 @@ import path from 'node:path';
 
 import { format, resolveConfig } from 'prettier';
 
-import { roundToDecimals } from '../../src/domain/math/statistics';
 import { runDatasetCommand } from './run-dataset-command';
 import { createExamplesByInput, trainModels } from './train-models';
+import { roundToDecimals } from '../../src/domain/math/statistics';
 
 const WEIGHTS_PATH = path.join(__dirname, '../../src/domain/staging/shipped-weights.json');
 const DECIMAL_COUNT = 3;

@@ -1,9 +1,9 @@
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { nightsTable } from './nights';
+import type { AutomationState } from '../../domain/automation/automation-state';
 import type { DeviceRole } from '../../domain/devices/device';
 import type { ActionReason, ActionResult } from '../../domain/recipes/action-log';
-import type { AutomationState } from '../../domain/automation/automation-state';
 import type { ActionAttribute, ActionUnit, TriggerStage } from '../../domain/recipes/recipe';
 
 export const recipesTable = sqliteTable('recipes', {

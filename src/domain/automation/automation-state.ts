@@ -1,9 +1,9 @@
-import type { ActionLogEntry, ActionReason } from '../recipes/action-log';
-import { type FiredAction, isWakeAction } from '../recipes/fired-action';
-import { INITIAL_TRIGGER_STATE, type TriggerState } from '../recipes/recipe-triggers';
 import type { RestorePoint } from '../devices/restore-point';
 import type { PlannedScene, ScheduledScene } from '../hub/hub-scene';
 import type { HubTiming } from '../hub/hub-timing';
+import type { ActionLogEntry, ActionReason } from '../recipes/action-log';
+import { type FiredAction, isWakeAction } from '../recipes/fired-action';
+import { INITIAL_TRIGGER_STATE, type TriggerState } from '../recipes/recipe-triggers';
 import { MINUTE_MS } from '../time/duration';
 import type { Timestamp } from '../time/timestamp';
 

@@ -1,8 +1,8 @@
 import { addUnique, type AutomationState, updateProgress } from './automation-state';
-import { type FiredAction, isWakeAction } from '../recipes/fired-action';
-import type { ActionSelection, DeviceTask } from '../recipes/select-recipe-actions';
 import type { RampOutcome } from '../devices/ramp';
 import { findRestorePoint, listStateValues } from '../devices/restore-point';
+import { type FiredAction, isWakeAction } from '../recipes/fired-action';
+import type { ActionSelection, DeviceTask } from '../recipes/select-recipe-actions';
 import type { Timestamp } from '../time/timestamp';
 
 interface NightEvent {

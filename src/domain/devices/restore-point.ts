@@ -1,5 +1,3 @@
-import { MINUTE_MS } from '../time/duration';
-import type { Timestamp } from '../time/timestamp';
 import { type Characteristic, CHARACTERISTICS, type Device, type DeviceState } from './device';
 import {
   findLevelControl,
@@ -9,6 +7,8 @@ import {
 } from './device-state';
 import type { RampPlan, RampStep } from './ramp';
 import { clamp } from '../math/statistics';
+import { MINUTE_MS } from '../time/duration';
+import type { Timestamp } from '../time/timestamp';
 
 /** Later than this, the user no longer expects a preview's lamp to come back, and may be asleep. */
 const LIGHT_RESTORE_TIMEOUT_MS = 2 * MINUTE_MS;

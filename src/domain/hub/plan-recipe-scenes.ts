@@ -1,11 +1,11 @@
 import { HUB_TRIGGERS, type HubTrigger, type PlannedScene } from './hub-scene';
 import type { HubTiming } from './hub-timing';
 import { planHubRamp, planRemainingSunrise } from './plan-hub-ramp';
+import { findNightSkipReason, type NightProgress } from '../automation/automation-state';
 import type { DeviceCatalog, DeviceState, DeviceStates } from '../devices/device';
 import { getDeviceValue } from '../devices/device-state';
 import { applySteps, type RampStep } from '../devices/ramp';
 import type { ActionLogEntry } from '../recipes/action-log';
-import { findNightSkipReason, type NightProgress } from '../automation/automation-state';
 import { createLogEntry, listFiredActions } from '../recipes/fired-action';
 import type { Recipe } from '../recipes/recipe';
 import {

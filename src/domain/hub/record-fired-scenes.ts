@@ -1,7 +1,7 @@
 import { mergeScenes, type PlannedScene } from './hub-scene';
-import { addExpectedWrites, findRestorePoint } from '../devices/restore-point';
 import { addUnique, type AutomationState, updateProgress } from '../automation/automation-state';
 import { removeRestorePoints } from '../automation/automation-transitions';
+import { addExpectedWrites, findRestorePoint } from '../devices/restore-point';
 import type { Timestamp } from '../time/timestamp';
 
 /**

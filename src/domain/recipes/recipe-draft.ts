@@ -1,4 +1,3 @@
-import { roundToDecimals } from '../math/statistics';
 import { listDeviceAttributes } from './action-problems';
 import {
   type ActionAttribute,
@@ -9,6 +8,7 @@ import {
 import type { ValueAttribute } from './recipe-schema';
 import type { Device } from '../devices/device';
 import { findLevelControl } from '../devices/device-state';
+import { roundToDecimals } from '../math/statistics';
 import type { TemperatureUnit } from '../settings/settings';
 import { convertToDisplayUnit } from '../settings/temperature';
 

@@ -1,4 +1,3 @@
-import { DAYS_PER_WEEK } from '../time/duration';
 import { formatBedtimeWeekday, roundMinutes } from './phrases';
 import { adviseOnWeakPart, describeWeakPart } from './score-part-advice';
 import { calculateAverage, IRREGULAR_RANGE_MIN, type WeekMetrics } from './week-metrics';
@@ -6,6 +5,7 @@ import type { Recommendation } from './weekly-report';
 import { formatLongDuration, formatShortDuration } from '../format/duration-format';
 import type { Formatter } from '../format/formatter';
 import { isShortNight } from '../scoring/sleep-debt';
+import { DAYS_PER_WEEK } from '../time/duration';
 
 type Rule = (metrics: WeekMetrics, formatter: Formatter) => Recommendation | null;
 

@@ -1,9 +1,9 @@
-import { calculateClockTimeSpread, type ClockTimeSpread } from '../time/clock-times';
 import { MIN_REPORT_NIGHT_COUNT } from './weekly-report';
 import { calculateMean, calculateMedian, calculateSum } from '../math/statistics';
 import { getDeficitMin } from '../scoring/sleep-debt';
 import { SCORE_PART_NAMES, type ScorePartName } from '../scoring/sleep-score';
 import { getBedtimeMinute, getNightInterval, type Night } from '../sleep/night';
+import { calculateClockTimeSpread, type ClockTimeSpread } from '../time/clock-times';
 import { getMinuteOfDay } from '../time/local-time';
 
 /** Bedtimes or wake times that span this much are irregular. */

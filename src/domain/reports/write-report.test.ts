@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 
-import { createFormatter } from '../../../dev/testing/format-fixtures';
-import { listDates } from '../time/local-time';
 import { writeReport } from './write-report';
+import { createFormatter } from '../../../dev/testing/format-fixtures';
 import { createNight } from '../../../dev/testing/sleep-fixtures';
 import { parseTime } from '../../../dev/testing/test-phone';
 import { calculateSleepScore } from '../scoring/sleep-score';
+import { listDates } from '../time/local-time';
 
 const BASELINES = { avgHr: 50, hrv: null, wristTemp: null };
 const LATE_FRIDAY = [{}, {}, {}, {}, { asleepMin: 450 }, { bedtime: '00:40', asleepMin: 384 }, {}];

@@ -1,5 +1,5 @@
-import { sortByStart } from '../time/intervals';
 import type { RecordedStage } from './stages';
+import { sortByStart } from '../time/intervals';
 import type { Interval, Timestamp } from '../time/timestamp';
 
 /** A sleep analysis sample as the health store holds it. Samples overlap and repeat. */

@@ -1,7 +1,7 @@
-import { getDurationMs, getSpan } from '../time/intervals';
 import { isValidSleepSample, type SleepSample } from './health-samples';
 import type { RecordedStage } from './stages';
 import { HOUR_MS, MINUTE_MS } from '../time/duration';
+import { getDurationMs, getSpan } from '../time/intervals';
 import type { Timestamp } from '../time/timestamp';
 
 /** Without a newer observation, the live stage becomes unknown after this long. */

@@ -1,4 +1,5 @@
 import { dequal } from 'dequal';
+
 import type { Entitlement } from '../subscription/entitlement';
 import { getMinuteOfDay, type LocalDate } from '../time/local-time';
 import type { Interval, Timestamp } from '../time/timestamp';

@@ -1,7 +1,7 @@
-import { clipInterval, getDurationMs } from '../time/intervals';
 import { MAX_GAP_MIN, type StageEstimate } from './estimate-stages';
 import type { StageSegment } from '../sleep/health-samples';
 import { MINUTE_MS } from '../time/duration';
+import { clipInterval, getDurationMs } from '../time/intervals';
 
 const MIN_COMPARED_MS = 60 * MINUTE_MS;
 

@@ -1,5 +1,5 @@
-import { createFormatter } from '../../../dev/testing/format-fixtures';
 import { describeSubscription } from './subscription-description';
+import { createFormatter } from '../../../dev/testing/format-fixtures';
 
 const formatter = createFormatter();
 

@@ -1,5 +1,5 @@
-import { calculateMedian, calculateSum } from '../math/statistics';
 import { MINUTES_PER_DAY } from './duration';
+import { calculateMedian, calculateSum } from '../math/statistics';
 
 export interface ClockTimeSpread {
   /** The median, as a minute of the day. */

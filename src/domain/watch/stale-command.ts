@@ -1,5 +1,5 @@
-import { SNOOZE_MS } from '../alarm/alarm';
 import type { CommandMessage, WatchCommand } from './watch-message';
+import { SNOOZE_MS } from '../alarm/alarm';
 import { MINUTE_MS, SECOND_MS } from '../time/duration';
 import type { Timestamp } from '../time/timestamp';
 

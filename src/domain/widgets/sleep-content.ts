@@ -1,4 +1,3 @@
-import { roundToDecimals } from '../math/statistics';
 import { createStageBars } from './stage-bars';
 import type { DebtContent, NightContent, ScoreArcShare } from './widget-snapshot';
 import {
@@ -8,6 +7,7 @@ import {
   getDurationParts,
 } from '../format/duration-format';
 import type { Formatter } from '../format/formatter';
+import { roundToDecimals } from '../math/statistics';
 import { layOutScoreArcs } from '../scoring/score-arcs';
 import { calculateDeficitFractions, type SleepDebt } from '../scoring/sleep-debt';
 import type { StageSegment } from '../sleep/health-samples';

@@ -1,6 +1,5 @@
 import { Mutex } from 'async-mutex';
 
-import type { AlarmDelivery } from '../../domain/alarm/system-alarm';
 import { AlarmRinger, type AlarmRingerDependencies, SYSTEM_ALERT_TIMEOUT_MS } from './alarm-ringer';
 import type { AlarmStorage } from './alarm-storage';
 import {
@@ -19,6 +18,7 @@ import {
 } from '../../domain/alarm/alarm-state';
 import { planSystemAlarms } from '../../domain/alarm/plan-system-alarms';
 import { findDueWatchReason, startRing } from '../../domain/alarm/ring';
+import type { AlarmDelivery } from '../../domain/alarm/system-alarm';
 import type { Timestamp } from '../../domain/time/timestamp';
 import type { Permission } from '../../platform/permission';
 import type { ServiceContext } from '../service-context';

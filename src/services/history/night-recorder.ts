@@ -1,7 +1,7 @@
 import { createNanoEvents } from 'nanoevents';
 
-import { findEarliestAfter } from '../../domain/time/timestamp';
 import { rebuildNights } from './rebuild-nights';
+import { rescoreNights } from './rescore-nights';
 import {
   deleteNight,
   findNight,
@@ -23,10 +23,10 @@ import {
   getDeletedInterval,
   getProcessingDeadline,
 } from '../../domain/sleep/night-lifecycle';
+import { findEarliestAfter } from '../../domain/time/timestamp';
 import type { HealthSync } from '../health/health-sync';
 import type { ServiceContext } from '../service-context';
 import type { DeadlineTimer } from '../task-runner';
-import { rescoreNights } from './rescore-nights';
 
 type Dependencies = Pick<
   ServiceContext,

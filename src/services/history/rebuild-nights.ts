@@ -1,4 +1,5 @@
 import { dequal } from 'dequal';
+
 import { rescoreNights } from './rescore-nights';
 import type { Transaction } from '../../database/database';
 import { readRecordingStartAt } from '../../database/repositories/history-import-repository';

@@ -1,5 +1,7 @@
 import { listLatestCompleteNights } from '../../database/repositories/night-repository';
 import { listStageSegments } from '../../database/repositories/stage-repository';
+import { getOnsetRerunAt, updateProgress } from '../../domain/automation/automation-state';
+import type { NightSession } from '../../domain/automation/night-session';
 import { HUB_TRIGGERS, type PlannedScene } from '../../domain/hub/hub-scene';
 import {
   applyWakeWindow,
@@ -15,8 +17,6 @@ import {
   predictStageTimes,
   type StagePredictions,
 } from '../../domain/hub/predict-stage-times';
-import { getOnsetRerunAt, updateProgress } from '../../domain/automation/automation-state';
-import type { NightSession } from '../../domain/automation/night-session';
 import type { DeviceRegistry } from '../devices/device-registry';
 import type { AutomationStateStore } from '../recipes/automation-state-store';
 import type { RecipeLibrary } from '../recipes/recipe-library';

@@ -1,17 +1,17 @@
 import type { AutomationStateStore } from './automation-state-store';
 import type { DeviceRestorer } from './device-restorer';
 import { insertActionLog } from '../../database/repositories/action-log-repository';
+import {
+  recordFiring,
+  recordManualChange,
+  recordOutcome,
+} from '../../domain/automation/automation-transitions';
 import type { DeviceState } from '../../domain/devices/device';
 import { getDeviceValue } from '../../domain/devices/device-state';
 import { planRamp } from '../../domain/devices/plan-ramp';
 import type { RampOutcome, RampPlan } from '../../domain/devices/ramp';
 import { hasManualChange } from '../../domain/devices/restore-point';
 import type { ActionLogEntry } from '../../domain/recipes/action-log';
-import {
-  recordFiring,
-  recordManualChange,
-  recordOutcome,
-} from '../../domain/automation/automation-transitions';
 import { createLogEntry, isWakeAction } from '../../domain/recipes/fired-action';
 import type { ActionSelection, DeviceTask } from '../../domain/recipes/select-recipe-actions';
 import { SECOND_MS } from '../../domain/time/duration';

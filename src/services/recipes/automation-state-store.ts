@@ -7,11 +7,11 @@ import {
   saveAutomationState,
 } from '../../database/repositories/automation-state-repository';
 import { StorageError } from '../../database/storage-error';
-import { recordFiredScenes, recordOutdatedScenes } from '../../domain/hub/record-fired-scenes';
 import {
   type AutomationState,
   INITIAL_AUTOMATION_STATE,
 } from '../../domain/automation/automation-state';
+import { recordFiredScenes, recordOutdatedScenes } from '../../domain/hub/record-fired-scenes';
 import { createCoalescedTask } from '../coalesced-task';
 import type { ServiceContext } from '../service-context';
 

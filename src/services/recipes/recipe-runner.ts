@@ -1,21 +1,21 @@
 import type { ActionExecutor } from './action-executor';
 import type { AutomationStateStore } from './automation-state-store';
 import type { RecipeLibrary } from './recipe-library';
-import type { DeviceCommand } from '../../domain/devices/ramp';
-import type { HubTrigger } from '../../domain/hub/hub-scene';
-import type { ActionReason } from '../../domain/recipes/action-log';
 import {
   findNightSkipReason,
   listOnsetRerunKeys,
   type NightProgress,
   updateProgress,
 } from '../../domain/automation/automation-state';
+import { canRunRecipes, type NightSession } from '../../domain/automation/night-session';
+import type { DeviceCommand } from '../../domain/devices/ramp';
+import type { HubTrigger } from '../../domain/hub/hub-scene';
+import type { ActionReason } from '../../domain/recipes/action-log';
 import {
   type FiredAction,
   isWakeAction,
   listFiredActions,
 } from '../../domain/recipes/fired-action';
-import { canRunRecipes, type NightSession } from '../../domain/automation/night-session';
 import type { TriggerStage } from '../../domain/recipes/recipe';
 import {
   canRecipeFire,

@@ -1,4 +1,5 @@
 import { dequal } from 'dequal';
+
 import type { Transaction } from '../../database/database';
 import {
   listCompleteNightsBetween,

@@ -11,6 +11,7 @@ import {
 } from '../../database/repositories/personal-model-repository';
 import { listStageSegments } from '../../database/repositories/stage-repository';
 import type { Night } from '../../domain/sleep/night';
+import type { StageModel } from '../../domain/staging/stage-model';
 import {
   createNightExamples,
   MIN_TRAINING_NIGHT_MIN,
@@ -18,7 +19,6 @@ import {
   type RecordedNight,
 } from '../../domain/staging/training/personal-model';
 import { runInSlices } from '../../domain/staging/training/sliced-computation';
-import type { StageModel } from '../../domain/staging/stage-model';
 import type { TrainingExample } from '../../domain/staging/training/training-examples';
 import {
   createFingerprint,

@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 
 import { extractFeatures } from './extract-features';
-import { NightSignals } from '../night-signals';
-import { SHIPPED_MODELS } from '../shipped-models';
 import { generateNight } from '../../../../dev/generators/generate-night';
 import { convertToSparseNight, sliceReadings } from '../../../../dev/testing/staging-fixtures';
 import { HOUR_MS, MINUTE_MS } from '../../time/duration';
+import { NightSignals } from '../night-signals';
+import { SHIPPED_MODELS } from '../shipped-models';
 
 const night = generateNight({ seed: 1, bedtimeAt: 0 });
 const sparseNight = convertToSparseNight(night);

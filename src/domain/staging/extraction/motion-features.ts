@@ -1,7 +1,7 @@
 import { listValues, mapSeries, type Series } from './series';
 import { calculateRecentMean } from './series-statistics';
-import type { Feature } from '../stage-model';
 import { clamp } from '../../math/statistics';
+import type { Feature } from '../stage-model';
 
 /** Noise floors differ between watches, so smaller values carry no information. */
 const NOISE_FLOOR_G = 0.01;

@@ -1,10 +1,10 @@
+import type { StageSegment } from '../../sleep/health-samples';
+import type { SleepStage } from '../../sleep/stages';
 import { EPOCH_MS, getEpochEndAt } from '../epoch';
 import { extractFeatures, type InputType } from '../extraction/extract-features';
 import type { NightSignals } from '../night-signals';
 import type { SlicedComputation } from './sliced-computation';
 import type { Features } from '../stage-model';
-import type { StageSegment } from '../../sleep/health-samples';
-import type { SleepStage } from '../../sleep/stages';
 
 const EXAMPLES_PER_SLICE = 16;
 
