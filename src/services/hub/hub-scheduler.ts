@@ -173,11 +173,10 @@ function hasRegistryChanged(
   previous: DeviceRegistryState,
   wakeDeviceIds: readonly string[],
 ): boolean {
-  return (
-    registry.states === previous.states ||
-    wakeDeviceIds.some((deviceId) => registry.states[deviceId] !== previous.states[deviceId]) ||
-    Object.keys(registry.states).length !== Object.keys(previous.states).length
-  );
+  const isOtherFieldChanged = registry.states === previous.states;
+  const isFirstRead = Object.keys(registry.states).length !== Object.keys(previous.states).length;
+  const isSunriseStep = wakeDeviceIds.some((id) => registry.states[id] !== previous.states[id]);
+  return isOtherFieldChanged || isFirstRead || isSunriseStep;
 }
 
 /**
