@@ -21,7 +21,7 @@ export const ACCESS_NOTICES = {
   },
 };
 
-interface AccessNoticeProps {
+export interface AccessNoticeProps {
   subject: keyof typeof ACCESS_NOTICES;
   /** A sentence that precedes the cause. */
   consequence?: string;

@@ -4,6 +4,7 @@ import { ROLE_ICONS } from './device-roles';
 import { Span, Text } from './Text';
 import { colors } from './theme';
 import { TRIGGER_COLORS } from './triggers';
+import { NO_BREAK_SPACE } from '../domain/format/text-format';
 import type { SentencePart } from '../domain/recipes/recipe-sentence';
 
 const SUBJECT_COLORS: Record<NonNullable<SentencePart['subject']>, string> = {
@@ -16,7 +17,6 @@ const SUBJECT_COLORS: Record<NonNullable<SentencePart['subject']>, string> = {
 
 /** Keeps a value such as "5%" from wrapping to a line of its own. */
 const LAST_SPACE_PATTERN = / (?=\S+$)/;
-const NO_BREAK_SPACE = '\u00A0';
 
 export function RecipeSentence({ parts }: { parts: readonly SentencePart[] }): ReactNode {
   return (

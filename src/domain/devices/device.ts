@@ -65,8 +65,11 @@ export interface Home extends HomeSummary {
   services: HomeService[];
 }
 
-export type DeviceKind = 'light' | 'thermostat' | 'fan' | 'other';
-export type DeviceRole = 'light' | 'thermostat' | 'fan' | 'ignore';
+export const MAPPED_ROLES = ['light', 'thermostat', 'fan'] as const;
+export type MappedRole = (typeof MAPPED_ROLES)[number];
+
+export type DeviceKind = MappedRole | 'other';
+export type DeviceRole = MappedRole | 'ignore';
 
 export interface Device extends HomeService {
   homeId: string;

@@ -1,3 +1,5 @@
+export const NO_BREAK_SPACE = '\u00a0';
+
 /** `1 recipe` or `4 recipes`. */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count} ${count === 1 ? singular : plural}`;
@@ -10,6 +12,11 @@ export function formatList(items: readonly string[]): string {
 }
 
 /** `40%`, from a value of 0 to 100. */
+/** `once`, `twice` or `3 times`. */
+export function formatFrequency(count: number): string {
+  return ['once', 'twice'][count - 1] ?? `${count} times`;
+}
+
 export function formatPercent(percent: number): string {
   return `${Math.round(percent)}%`;
 }

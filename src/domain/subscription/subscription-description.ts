@@ -3,6 +3,7 @@ import type { Subscription } from './subscription';
 import type { Formatter } from '../format/formatter';
 
 export const SUBSCRIPTION_NAME = 'Sleep Home Plus';
+export const UNLOCK_LABEL = `Unlock with ${SUBSCRIPTION_NAME}`;
 export const MANAGE_SUBSCRIPTION_URL = 'https://apps.apple.com/account/subscriptions';
 
 export const PLAN_LABELS: Readonly<Record<PlanId, { name: string; period: string }>> = {

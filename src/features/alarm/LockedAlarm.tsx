@@ -3,15 +3,15 @@ import Sunrise from 'lucide-react-native/icons/sunrise';
 import Watch from 'lucide-react-native/icons/watch';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { describeWeekdays } from './alarm-text';
 import { DeliveryNotice } from './DeliveryNotice';
 import { useSaveAlarm } from './use-save-alarm';
 import { getTargetMinuteOfDay } from '../../domain/alarm/alarm';
+import { UNLOCK_LABEL } from '../../domain/subscription/subscription-description';
+import { useAlarm } from '../../state/use-alarm';
 import { useFormatter } from '../../state/use-formatter';
 import { openPaywall } from '../../state/use-paywall-gate';
-import { useServices } from '../../state/use-services';
 import { Artwork } from '../../ui/Artwork';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -31,14 +31,14 @@ const BENEFITS = [
 
 /** The sheet without a subscription. An alarm that is still enabled can be switched off. */
 export function LockedAlarm(): ReactNode {
-  const alarm = useStore(useServices().alarmController.store, (state) => state.alarm);
+  const alarm = useAlarm();
   const formatter = useFormatter();
   const saveAlarm = useSaveAlarm();
 
   return (
     <Sheet
       title="Smart alarm"
-      footer={<Button label="Unlock with Sleep Home Plus" onPress={() => openPaywall()} />}
+      footer={<Button label={UNLOCK_LABEL} onPress={() => openPaywall()} />}
     >
       {alarm.enabled && <DeliveryNotice />}
       {alarm.enabled && (

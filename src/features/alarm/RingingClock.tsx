@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { useCurrentMinute } from '../../state/use-current-minute';
 import { useFormatter } from '../../state/use-formatter';
+import { FittedText } from '../../ui/FittedText';
 import { Text } from '../../ui/Text';
 import { bedsideColors, colors, spacing } from '../../ui/theme';
-import { FittedText } from '../../ui/FittedText';
 
 /** Larger text would reach the bright horizon of a small phone, where it loses its contrast. */
 const MAX_FONT_SCALE = 1.15;

@@ -9,10 +9,10 @@ import type { Timestamp } from '../../domain/time/timestamp';
 import { useFormatter } from '../../state/use-formatter';
 import { useServices } from '../../state/use-services';
 import { useSettings } from '../../state/use-settings';
+import { FittedText } from '../../ui/FittedText';
 import { LONG_STAGE_LABELS } from '../../ui/stage-labels';
 import { Span, Text } from '../../ui/Text';
 import { bedsideColors, spacing } from '../../ui/theme';
-import { FittedText } from '../../ui/FittedText';
 
 /** Below this display height, the full-size clock would push the last action out of view. */
 const MIN_FULL_SIZE_HEIGHT = 760;

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import { DeviceList } from './DeviceList';
 import { HomePicker } from './HomePicker';
+import { useAccessNotice } from '../../state/use-access-notice';
 import { useRunAction } from '../../state/use-run-action';
 import { useServices } from '../../state/use-services';
 import { AccessNotice } from '../../ui/AccessNotice';
@@ -20,7 +21,8 @@ import { spacing } from '../../ui/theme';
 const LOAD_FAILURE_TITLE = 'Your home isn’t responding';
 
 export function DevicesScreen(): ReactNode {
-  const { deviceRegistry, phoneSystem } = useServices();
+  const { deviceRegistry } = useServices();
+  const accessNotice = useAccessNotice('home');
   const access = useStore(deviceRegistry.store, (state) => state.access);
   const status = useStore(deviceRegistry.store, (state) => state.status);
   const devices = useStore(deviceRegistry.store, (state) => state.devices);
@@ -34,11 +36,7 @@ export function DevicesScreen(): ReactNode {
         <TabHeader title="Devices" />
         <View style={styles.denied}>
           <Artwork name="empty-devices" fit="contain" style={styles.artwork} />
-          <AccessNotice
-            subject="home"
-            onOpenSettings={() => phoneSystem.openSettings()}
-            onCheckAgain={retryLoad}
-          />
+          <AccessNotice {...accessNotice} />
         </View>
       </Screen>
     );
@@ -78,7 +76,7 @@ export function DevicesScreen(): ReactNode {
           title="No compatible devices found."
           message="Add them in the Home app."
         >
-          <Button label="Check again" variant="secondary" onPress={retryLoad} />
+          <Button label="Check again" variant="secondary" onPress={accessNotice.onCheckAgain} />
         </EmptyState>
       )}
     </Screen>

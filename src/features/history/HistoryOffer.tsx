@@ -4,6 +4,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { UNLOCK_LABEL } from '../../domain/subscription/subscription-description';
 import { openPaywall } from '../../state/use-paywall-gate';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -38,11 +39,7 @@ export function HistoryOffer(): ReactNode {
         subtitle="Three things to try, each Monday"
         leading={<ReportThumbnail />}
       />
-      <Button
-        label="Unlock with Sleep Home Plus"
-        onPress={() => openPaywall()}
-        style={styles.button}
-      />
+      <Button label={UNLOCK_LABEL} onPress={() => openPaywall()} style={styles.button} />
     </Card>
   );
 }

@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { router, useFocusEffect } from 'expo-router';
 import { type ReactNode, useCallback } from 'react';
-import { useStore } from 'zustand';
 
 import { readLastNight } from '../../services/history/history-queries';
+import { useActiveNight } from '../../state/use-active-night';
 import { useServices } from '../../state/use-services';
 import { ErrorState } from '../../ui/ErrorState';
 import { LoadingState } from '../../ui/LoadingState';
@@ -12,8 +12,8 @@ import { Toolbar } from '../../ui/Toolbar';
 
 /** Reads the health store, and then opens the night that a widget or notification announced. */
 export function LastNightScreen(): ReactNode {
-  const { database, healthSync, nightController } = useServices();
-  const isNightActive = useStore(nightController.store, ({ night }) => night !== null);
+  const { database, healthSync } = useServices();
+  const isNightActive = useActiveNight() !== null;
   const {
     data: lastNight,
     isError,

@@ -4,7 +4,8 @@ import { StyleSheet } from 'react-native';
 
 import { getNightInterval, type Night } from '../../domain/sleep/night';
 import { isTooShortForNight } from '../../domain/sleep/night-lifecycle';
-import { useHealthAccess, useRecheckHealthAccess } from '../../state/use-health-access';
+import { useAccessNotice } from '../../state/use-access-notice';
+import { useHealthAccess } from '../../state/use-health-access';
 import { useRunAction } from '../../state/use-run-action';
 import { useServices } from '../../state/use-services';
 import { AccessNotice } from '../../ui/AccessNotice';
@@ -31,9 +32,9 @@ const NOTICES = {
 
 /** Explains a processing or incomplete night, and offers what can still complete it. */
 export function MissingSleepNotice({ night }: { night: Night }): ReactNode {
-  const { healthSync, phoneSystem } = useServices();
+  const { healthSync } = useServices();
   const healthAccess = useHealthAccess();
-  const recheckHealthAccess = useRecheckHealthAccess();
+  const accessNotice = useAccessNotice('health');
   const runAction = useRunAction();
   if (night.state !== 'processing' && night.state !== 'incomplete') return null;
 
@@ -44,9 +45,8 @@ export function MissingSleepNotice({ night }: { night: Night }): ReactNode {
   if (healthAccess === 'no_data') {
     return (
       <AccessNotice
-        subject="health"
-        onOpenSettings={() => phoneSystem.openSettings()}
-        onCheckAgain={recheckHealthAccess}
+        {...accessNotice}
+
         style={styles.card}
       />
     );

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { NightMenu } from './NightMenu';
 import { NightSummaryContent } from './NightSummaryContent';
 import { useNightSummary } from './use-night-summary';
+import { UNLOCK_LABEL } from '../../domain/subscription/subscription-description';
 import { useFormatter } from '../../state/use-formatter';
 import { openPaywall, useIsUnlocked } from '../../state/use-paywall-gate';
 import { Button } from '../../ui/Button';
@@ -66,7 +67,7 @@ function LockedNight(): ReactNode {
       title="This night is saved"
       message="Your latest night is always free. Sleep&nbsp;Home&nbsp;Plus opens all the others."
     >
-      <Button label="Unlock with Sleep Home Plus" onPress={() => openPaywall()} />
+      <Button label={UNLOCK_LABEL} onPress={() => openPaywall()} />
     </EmptyState>
   );
 }

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { RecordedStage } from '../../domain/sleep/stages';
+import { FittedText } from '../../ui/FittedText';
 import { LONG_STAGE_LABELS } from '../../ui/stage-labels';
 import { Span } from '../../ui/Text';
 import { spacing, stageTextColors } from '../../ui/theme';
-import { FittedText } from '../../ui/FittedText';
 
 interface StageReadoutProps {
   /** `null` where nothing was recorded. */

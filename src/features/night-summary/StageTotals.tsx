@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import type { SectionProps } from './section-props';
 import { formatDuration, formatLongDuration } from '../../domain/format/duration-format';
-import { formatPercent } from '../../domain/format/text-format';
+import { formatFrequency, formatPercent } from '../../domain/format/text-format';
 import { calculateStageShares } from '../../domain/scoring/sleep-score';
 import { getStageMinutes } from '../../domain/sleep/stage-minutes';
-import { SLEEP_STAGES } from '../../domain/sleep/stages';
+import { RECORDED_STAGES } from '../../domain/sleep/stages';
 import { Card } from '../../ui/Card';
 import { Dot } from '../../ui/Dot';
 import { Separator } from '../../ui/Separator';
@@ -21,7 +21,7 @@ export function StageTotals({ summary }: Pick<SectionProps, 'summary'>): ReactNo
   const stageMinutes = getStageMinutes(night);
   const isStaged = calculateStageShares(night) !== null;
   // In a staged night, 0 min of a stage is a measurement. Otherwise it is missing data.
-  const stages = [...SLEEP_STAGES, 'asleepUnspecified' as const].filter(
+  const stages = RECORDED_STAGES.filter(
     (stage) => stageMinutes[stage] > 0 || (isStaged && stage !== 'asleepUnspecified'),
   );
 
@@ -65,7 +65,7 @@ export function StageTotals({ summary }: Pick<SectionProps, 'summary'>): ReactNo
 }
 
 function describeAwakenings(count: number): string {
-  return ['Slept through', 'Woke once', 'Woke twice'][count] ?? `Woke ${count} times`;
+  return count === 0 ? 'Slept through' : `Woke ${formatFrequency(count)}`;
 }
 
 const styles = StyleSheet.create({

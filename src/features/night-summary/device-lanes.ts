@@ -1,13 +1,11 @@
+import { MAPPED_ROLES, type MappedRole } from '../../domain/devices/device';
 import type { Formatter } from '../../domain/format/formatter';
 import type { ActionLogEntry } from '../../domain/recipes/action-log';
 import { formatLogValue } from '../../domain/recipes/describe-log-entry';
 import type { Interval, Timestamp } from '../../domain/time/timestamp';
 import { createLinearScale } from '../../ui/charts/chart-scale';
 
-const LANE_ROLES = ['light', 'thermostat', 'fan'] as const;
-type LaneRole = (typeof LANE_ROLES)[number];
-
-export const LANE_TITLES: Record<LaneRole, string> = {
+export const LANE_TITLES: Record<MappedRole, string> = {
   light: 'Lamp',
   thermostat: 'Room',
   fan: 'Fan',
@@ -20,7 +18,7 @@ interface LanePoint {
 }
 
 export interface DeviceLane {
-  role: LaneRole;
+  role: MappedRole;
   deviceName: string;
   /** `power` for a device whose level no recipe set. */
   attribute: ActionLogEntry['attribute'];
@@ -37,7 +35,7 @@ export function buildDeviceLanes(
   entries: readonly ActionLogEntry[],
   interval: Interval,
 ): DeviceLane[] {
-  return LANE_ROLES.flatMap((role) => {
+  return MAPPED_ROLES.flatMap((role) => {
     const roleEntries = entries.filter(({ deviceRole }) => deviceRole === role);
     const laneEntries = selectMostActiveDevice(
       roleEntries.filter(({ at, endValue }) => endValue !== null && at < interval.endAt),

@@ -5,7 +5,7 @@ import { formatList } from '../../domain/format/text-format';
 import type { BiometricReading, StageSegment } from '../../domain/sleep/health-samples';
 import { getNightInterval, type Night } from '../../domain/sleep/night';
 import { getStageMinutes } from '../../domain/sleep/stage-minutes';
-import { SLEEP_STAGES } from '../../domain/sleep/stages';
+import { RECORDED_STAGES } from '../../domain/sleep/stages';
 import { MINUTE_MS } from '../../domain/time/duration';
 import { getDurationMs } from '../../domain/time/intervals';
 import type { Timestamp } from '../../domain/time/timestamp';
@@ -47,9 +47,9 @@ export function describeNightChart(
 ): string {
   const { startAt, endAt } = getNightInterval(night);
   const stageMinutes = getStageMinutes(night);
-  const stageSentences = [...SLEEP_STAGES, 'asleepUnspecified' as const]
-    .filter((stage) => stageMinutes[stage] > 0)
-    .map((stage) => `${LONG_STAGE_LABELS[stage]} ${formatLongDuration(stageMinutes[stage])}.`);
+  const stageSentences = RECORDED_STAGES.filter((stage) => stageMinutes[stage] > 0).map(
+    (stage) => `${LONG_STAGE_LABELS[stage]} ${formatLongDuration(stageMinutes[stage])}.`,
+  );
   return [
     `Your night from ${formatter.formatTime(startAt)} to ${formatter.formatTime(endAt)}.`,
     ...stageSentences,

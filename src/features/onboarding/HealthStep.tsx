@@ -5,7 +5,8 @@ import { StyleSheet } from 'react-native';
 import { HealthDataCard } from './HealthDataCard';
 import { StepArtwork } from './StepArtwork';
 import { StepLayout, type StepProps } from './StepLayout';
-import { useHealthAccess, useRecheckHealthAccess } from '../../state/use-health-access';
+import { useAccessNotice } from '../../state/use-access-notice';
+import { useHealthAccess } from '../../state/use-health-access';
 import { useRunAction } from '../../state/use-run-action';
 import { useServices } from '../../state/use-services';
 import { AccessNotice } from '../../ui/AccessNotice';
@@ -19,9 +20,9 @@ const STEP_TEXTS = {
 };
 
 export function HealthStep({ onBack, onContinue }: StepProps): ReactNode {
-  const { healthAccess, phoneSystem } = useServices();
+  const { healthAccess } = useServices();
   const result = useHealthAccess() === 'receiving' ? 'receiving' : 'no_data';
-  const recheckAccess = useRecheckHealthAccess();
+  const accessNotice = useAccessNotice('health');
   const runAction = useRunAction();
   // Health returns no data before its prompt either, so the access alone does not tell the phase.
   const [hasRequested, setHasRequested] = useState(false);
@@ -44,9 +45,8 @@ export function HealthStep({ onBack, onContinue }: StepProps): ReactNode {
       {phase === 'explaining' && <HealthDataCard />}
       {phase === 'no_data' && (
         <AccessNotice
-          subject="health"
-          onOpenSettings={() => phoneSystem.openSettings()}
-          onCheckAgain={recheckAccess}
+          {...accessNotice}
+
           style={styles.notice}
         />
       )}

@@ -5,14 +5,13 @@ import { useStore } from 'zustand';
 
 import { countSuggestedRoles } from './found-devices';
 import { formatCount } from '../../domain/format/text-format';
-import { useRunAction } from '../../state/use-run-action';
+import { useAccessNotice } from '../../state/use-access-notice';
 import { useServices } from '../../state/use-services';
 import { AccessNotice } from '../../ui/AccessNotice';
 import { ROLE_ICONS } from '../../ui/device-roles';
 import { IconLabel } from '../../ui/IconLabel';
 import { NoticeCard } from '../../ui/NoticeCard';
 import { colors, spacing } from '../../ui/theme';
-import { showInfoToast } from '../../ui/toasts';
 
 const LOAD_FAILURE_NOTICE = {
   title: 'Your home isn’t responding',
@@ -28,22 +27,15 @@ const NO_DEVICES_NOTICE = {
 
 /** What the request for Home access found. */
 export function HomeResult(): ReactNode {
-  const { deviceRegistry, phoneSystem } = useServices();
+  const { deviceRegistry } = useServices();
+  const accessNotice = useAccessNotice('home');
   const { access, status, devices } = useStore(deviceRegistry.store);
-  const runAction = useRunAction();
-
-  const checkAgain = (): Promise<boolean> =>
-    runAction('home_access_failed', async () => {
-      await deviceRegistry.requestAccess();
-      if (deviceRegistry.store.getState().devices.length === 0) showInfoToast('Still no devices');
-    });
 
   if (access === 'denied') {
     return (
       <AccessNotice
-        subject="home"
-        onOpenSettings={() => phoneSystem.openSettings()}
-        onCheckAgain={checkAgain}
+        {...accessNotice}
+
         style={styles.notice}
       />
     );
@@ -53,7 +45,7 @@ export function HomeResult(): ReactNode {
     return (
       <NoticeCard
         {...notice}
-        actions={[{ label: 'Check again', onPress: checkAgain }]}
+        actions={[{ label: 'Check again', onPress: accessNotice.onCheckAgain }]}
         style={styles.notice}
       />
     );

@@ -1,6 +1,4 @@
-import type { Device, DeviceRole } from '../../domain/devices/device';
-
-const CONTROLLED_ROLES: readonly DeviceRole[] = ['light', 'thermostat', 'fan'];
+import { type Device, type DeviceRole, MAPPED_ROLES } from '../../domain/devices/device';
 
 export interface RoleCount {
   role: DeviceRole;
@@ -9,7 +7,7 @@ export interface RoleCount {
 
 /** Omits the roles that no device suggests. */
 export function countSuggestedRoles(devices: readonly Device[]): RoleCount[] {
-  return CONTROLLED_ROLES.map((role) => ({
+  return MAPPED_ROLES.map((role) => ({
     role,
     count: devices.filter((device) => device.suggestedRole === role).length,
   })).filter(({ count }) => count > 0);

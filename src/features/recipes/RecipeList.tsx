@@ -1,12 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useStore } from 'zustand';
 
 import { listRecipeWarnings } from './recipe-warnings';
 import { RecipeRow } from './RecipeRow';
 import { type Recipe, TRIGGER_STAGES } from '../../domain/recipes/recipe';
 import { listRecipeOverrides } from '../../domain/recipes/recipe-overrides';
+import { useAlarm } from '../../state/use-alarm';
 import { useDeviceCatalog } from '../../state/use-device-catalog';
-import { useServices } from '../../state/use-services';
 import { ListScreen } from '../../ui/ListScreen';
 import { Separator } from '../../ui/Separator';
 
@@ -19,10 +18,7 @@ interface RecipeListProps {
 /** Lists the recipes in the order of a night. */
 export function RecipeList({ recipes, header, footer }: RecipeListProps): ReactNode {
   const catalog = useDeviceCatalog();
-  const isAlarmEnabled = useStore(
-    useServices().alarmController.store,
-    ({ alarm }) => alarm.enabled,
-  );
+  const isAlarmEnabled = useAlarm().enabled;
   const warningContext = {
     catalog,
     isAlarmEnabled,

@@ -1,34 +1,43 @@
+import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
+import { UNLOCK_LABEL } from '../../domain/subscription/subscription-description';
+import { useAccessNotice } from '../../state/use-access-notice';
 import { useIsUnlockedTonight } from '../../state/use-active-night';
 import { openPaywall, useIsUnlocked } from '../../state/use-paywall-gate';
 import { useRecipes } from '../../state/use-recipes';
-import { useRunAction } from '../../state/use-run-action';
 import { useServices } from '../../state/use-services';
 import { AccessNotice } from '../../ui/AccessNotice';
-import { LockedFeature } from '../../ui/LockedFeature';
-import { spacing } from '../../ui/theme';
+import { NoticeCard } from '../../ui/NoticeCard';
+import { colors, spacing } from '../../ui/theme';
 
 /** Explains why no recipe can run. Renders nothing when they can. */
 export function RecipesNotice(): ReactNode {
-  const { deviceRegistry, phoneSystem } = useServices();
+  const { deviceRegistry } = useServices();
+  const accessNotice = useAccessNotice('home');
   const isHomeDenied = useStore(deviceRegistry.store, ({ access }) => access === 'denied');
   const isUnlocked = useIsUnlocked('recipes');
   const lockText = describeLock(useRecipes().length > 0, useIsUnlockedTonight('recipes'));
-  const runAction = useRunAction();
 
   if (!isUnlocked) {
-    return <LockedFeature onUnlock={() => openPaywall()} style={styles.notice} {...lockText} />;
+    return (
+      <NoticeCard
+        icon={Lock}
+        iconColor={colors.secondary}
+        actions={[{ label: UNLOCK_LABEL, variant: 'prominent', onPress: () => openPaywall() }]}
+        style={styles.notice}
+        {...lockText}
+      />
+    );
   }
   if (!isHomeDenied) return null;
   return (
     <AccessNotice
-      subject="home"
+      {...accessNotice}
       consequence="Your recipes can’t run."
-      onOpenSettings={() => phoneSystem.openSettings()}
-      onCheckAgain={() => runAction('home_load_failed', deviceRegistry.refreshDevices)}
+
       style={styles.notice}
     />
   );

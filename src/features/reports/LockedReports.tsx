@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { UNLOCK_LABEL } from '../../domain/subscription/subscription-description';
 import { openPaywall } from '../../state/use-paywall-gate';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
@@ -15,7 +16,7 @@ export function LockedReports(): ReactNode {
         title="Your week, explained"
         message="Each Monday, a summary of your nights and&nbsp;three things to try."
       >
-        <Button label="Unlock with Sleep Home Plus" onPress={() => openPaywall()} />
+        <Button label={UNLOCK_LABEL} onPress={() => openPaywall()} />
       </EmptyState>
     </Screen>
   );

@@ -2,11 +2,12 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { listActiveRecipes, listRecipeSteps } from './recipe-steps';
+import { listRecipeSteps } from './recipe-steps';
 import { RecipeBlockerRow } from './RecipeBlockerRow';
 import { RecipeTimeline } from './RecipeTimeline';
 import { formatCount } from '../../domain/format/text-format';
 import { findRecipeBlocker, type ReadinessInput } from '../../domain/readiness/readiness';
+import { listActiveRecipes } from '../../domain/recipes/active-recipes';
 import { describeRecipe } from '../../domain/recipes/recipe-sentence';
 import { useDeviceCatalog } from '../../state/use-device-catalog';
 import { useFormatter } from '../../state/use-formatter';

@@ -8,8 +8,7 @@ import { TonightChips } from './TonightChips';
 import { TonightFooter } from './TonightFooter';
 import { useReadiness } from './use-readiness';
 import { WakeWindowBlock } from './WakeWindowBlock';
-import { useRecheckHealthAccess } from '../../state/use-health-access';
-import { useServices } from '../../state/use-services';
+import { useAccessNotice } from '../../state/use-access-notice';
 import { AccessNotice } from '../../ui/AccessNotice';
 import { ARTWORK_IMAGES } from '../../ui/artwork-images';
 import { Screen } from '../../ui/Screen';
@@ -21,9 +20,8 @@ import { spacing } from '../../ui/theme';
 const SKY_Y = { header: 60, glow: 232, ground: 372 };
 
 export function TonightScreen(): ReactNode {
-  const { phoneSystem } = useServices();
   const readiness = useReadiness();
-  const recheckHealthAccess = useRecheckHealthAccess();
+  const accessNotice = useAccessNotice('health');
   const [textHeight, setTextHeight] = useState(0);
   const skyScale = useSafeAreaFrame().width / ARTWORK_IMAGES['sky-dusk'].width;
   // Large text moves the horizon down.
@@ -45,10 +43,9 @@ export function TonightScreen(): ReactNode {
       <TonightChips readiness={readiness} />
       {!readiness.hasHealthData && (
         <AccessNotice
-          subject="health"
+          {...accessNotice}
           consequence="Recipes can’t run without it."
-          onOpenSettings={() => phoneSystem.openSettings()}
-          onCheckAgain={recheckHealthAccess}
+
           style={styles.notice}
         />
       )}

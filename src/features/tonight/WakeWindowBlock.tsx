@@ -9,11 +9,11 @@ import { useActiveNight } from '../../state/use-active-night';
 import { useFormatter } from '../../state/use-formatter';
 import { useNextWakeWindow } from '../../state/use-next-wake-window';
 import { useSettings } from '../../state/use-settings';
+import { FittedText } from '../../ui/FittedText';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { colors, sizes, spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
-import { FittedText } from '../../ui/FittedText';
 
 /** Without colons and spaces. A longer value, such as `06:30–07:00`, would reach the moon. */
 const MAX_FULL_SIZE_LENGTH = 7;

@@ -1,4 +1,4 @@
-import { listActiveRecipes, listRecipeSteps } from './recipe-steps';
+import { listRecipeSteps } from './recipe-steps';
 import { createFormatter } from '../../../dev/testing/format-fixtures';
 import {
   createCatalog,
@@ -9,13 +9,10 @@ import {
 } from '../../../dev/testing/home-fixtures';
 
 const CEILING_LIGHT = { ...LAMP, id: 'ceiling', name: 'Ceiling light' };
-const IGNORED_LAMP = { ...LAMP, id: 'ignored', role: 'ignore' };
-const catalog = createCatalog([LAMP, CEILING_LIGHT, IGNORED_LAMP, THERMOSTAT, FAN]);
+const catalog = createCatalog([LAMP, CEILING_LIGHT, THERMOSTAT, FAN]);
 
 function listStepTexts(recipes, formatter = createFormatter()) {
-  return listRecipeSteps(listActiveRecipes(recipes, catalog), catalog, formatter).map(
-    ({ text }) => text,
-  );
+  return listRecipeSteps(recipes, catalog, formatter).map(({ text }) => text);
 }
 
 it.each([
@@ -60,14 +57,4 @@ it('shows a lamp as off when a newer recipe only sets its brightness', () => {
   ];
 
   expect(listStepTexts(recipes)).toEqual(['Lamp off']);
-});
-
-it('omits a disabled recipe', () => {
-  expect(listStepTexts([createRecipe('deep', { 'lamp.power': 0 }, { enabled: false })])).toEqual(
-    [],
-  );
-});
-
-it('does not count a recipe without a valid action as active', () => {
-  expect(listActiveRecipes([createRecipe('deep', { 'ignored.power': 0 })], catalog)).toEqual([]);
 });

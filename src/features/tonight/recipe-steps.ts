@@ -1,13 +1,10 @@
-import type { DeviceCatalog, DeviceRole } from '../../domain/devices/device';
+import { type DeviceCatalog, type DeviceRole, MAPPED_ROLES } from '../../domain/devices/device';
 import type { DeviceCommand } from '../../domain/devices/ramp';
 import type { Formatter } from '../../domain/format/formatter';
 import { capitalizeText, formatCount, formatPercent } from '../../domain/format/text-format';
-import { findActionProblem } from '../../domain/recipes/action-problems';
 import { listFiredActions } from '../../domain/recipes/fired-action';
 import { type Recipe, TRIGGER_STAGES, type TriggerStage } from '../../domain/recipes/recipe';
 import { type DeviceTask, selectRecipeActions } from '../../domain/recipes/select-recipe-actions';
-
-const ROLE_ORDER: readonly DeviceRole[] = ['light', 'thermostat', 'fan'];
 
 /** What all recipes with one trigger do. */
 export interface RecipeStep {
@@ -16,16 +13,6 @@ export interface RecipeStep {
   role: DeviceRole;
   /** `Lamp off, 18°` */
   text: string;
-}
-
-/** Returns the enabled recipes that have a valid action, without their invalid actions. */
-export function listActiveRecipes(recipes: readonly Recipe[], catalog: DeviceCatalog): Recipe[] {
-  return recipes
-    .map((recipe) => ({
-      ...recipe,
-      actions: recipe.actions.filter((action) => !findActionProblem(action, catalog)),
-    }))
-    .filter(({ enabled, actions }) => enabled && actions.length > 0);
 }
 
 /** Lists one step per trigger, in the order of a night. */
@@ -37,7 +24,7 @@ export function listRecipeSteps(
   return TRIGGER_STAGES.flatMap((triggerStage) => {
     const recipes = activeRecipes.filter((recipe) => recipe.triggerStage === triggerStage);
     const { tasks } = selectRecipeActions(listFiredActions(recipes, catalog), catalog);
-    const groups = ROLE_ORDER.map((role) => ({
+    const groups = MAPPED_ROLES.map((role) => ({
       role,
       tasks: tasks.filter(({ device }) => device.role === role),
     })).filter((group) => group.tasks.length > 0);

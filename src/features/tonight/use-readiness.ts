@@ -1,8 +1,8 @@
 import { useStore } from 'zustand';
 
-import { listActiveRecipes } from './recipe-steps';
 import { listMappedDevices } from '../../domain/devices/device-roles';
 import type { AlarmReadiness, ReadinessInput } from '../../domain/readiness/readiness';
+import { listActiveRecipes } from '../../domain/recipes/active-recipes';
 import type { Timestamp } from '../../domain/time/timestamp';
 import { useActiveNight, useIsUnlockedTonight } from '../../state/use-active-night';
 import { useCurrentMinute } from '../../state/use-current-minute';

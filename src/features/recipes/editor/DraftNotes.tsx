@@ -3,13 +3,12 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import type { Recipe } from '../../../domain/recipes/recipe';
 import { listRecipeTasks } from '../../../domain/recipes/recipe-tasks';
+import { useAlarm } from '../../../state/use-alarm';
 import { useDeviceCatalog } from '../../../state/use-device-catalog';
 import { useRecipes } from '../../../state/use-recipes';
-import { useServices } from '../../../state/use-services';
 import { Chip } from '../../../ui/Chip';
 import { IconLabel } from '../../../ui/IconLabel';
 import { applyOpacity, colors, radii, spacing } from '../../../ui/theme';
@@ -19,10 +18,7 @@ import { listConflictWarnings, NO_ALARM_WARNING } from '../recipe-warnings';
 export function DraftNotes({ recipe }: { recipe: Recipe }): ReactNode {
   const catalog = useDeviceCatalog();
   const conflictWarnings = listConflictWarnings(recipe, useRecipes(), catalog);
-  const isAlarmEnabled = useStore(
-    useServices().alarmController.store,
-    ({ alarm }) => alarm.enabled,
-  );
+  const isAlarmEnabled = useAlarm().enabled;
   const isWakeRecipe = recipe.triggerStage === 'wake_window';
   const turnsLightOn = listRecipeTasks(recipe, catalog).some(
     ({ device, command }) => device.role === 'light' && command.power === 'on',

@@ -8,6 +8,7 @@ import { listFiringTimes } from '../../../domain/recipes/firing-times';
 import type { Recipe } from '../../../domain/recipes/recipe';
 import { listRecipeTasks } from '../../../domain/recipes/recipe-tasks';
 import { getZonedDate } from '../../../domain/time/local-time';
+import { useAlarm } from '../../../state/use-alarm';
 import { useCurrentMinute } from '../../../state/use-current-minute';
 import { useDeviceCatalog } from '../../../state/use-device-catalog';
 import { useFormatter } from '../../../state/use-formatter';
@@ -16,7 +17,6 @@ import { Card } from '../../../ui/Card';
 import { IconLabel } from '../../../ui/IconLabel';
 import { Text } from '../../../ui/Text';
 import { colors, spacing } from '../../../ui/theme';
-import { useAlarm } from '../../../state/use-alarm';
 
 /** Shows when `recipe` would have run on the latest recorded night. */
 export function LastNightCard({ recipe }: { recipe: Recipe }): ReactNode {

@@ -1,6 +1,7 @@
 import type { Alarm } from '../../../domain/alarm/alarm';
 import { findNextWindow } from '../../../domain/alarm/wake-window';
 import type { Formatter } from '../../../domain/format/formatter';
+import { formatFrequency } from '../../../domain/format/text-format';
 import type { Night } from '../../../domain/sleep/night';
 import { addDays, getLocalDate, type LocalDate } from '../../../domain/time/local-time';
 import type { Timestamp } from '../../../domain/time/timestamp';
@@ -26,8 +27,7 @@ export function describeFirings(
       ? 'Last night'
       : `On the night of ${formatter.formatDate(addDays(wakeDate, -1), 'monthDay')}`;
   if (firingCount === 0) return `${nightText}, this wouldn’t have run.`;
-  const countText = ['once', 'twice'][firingCount - 1] ?? `${firingCount} times`;
-  return `${nightText}, this would have run ${countText}.`;
+  return `${nightText}, this would have run ${formatFrequency(firingCount)}.`;
 }
 
 /** Drops each item that is closer than `minDistance` to the last one kept. */
