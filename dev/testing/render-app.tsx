@@ -12,6 +12,8 @@ import type { Services } from '../../src/services/create-services';
 import type { SimulatedPhone } from '../fakes/simulated-phone';
 
 const FIRST_RENDER_TIMEOUT_MS = 30_000;
+/** The tab view and a new list each render once more from a timer, which must fire inside `act`. */
+const NAVIGATION_SETTLE_MS = 100;
 
 // By default a query's result renders from a timer, which can fire after `act` has returned.
 notifyManager.setScheduler(queueMicrotask);
@@ -64,7 +66,10 @@ export async function renderApp(entitlement: Entitlement = 'active'): Promise<Re
     phone,
     services,
     runAction,
-    openPath: (path) => runAction(() => router.navigate(path)),
+    openPath: async (path) => {
+      await runAction(() => router.navigate(path));
+      await runAction(() => new Promise((resolve) => setTimeout(resolve, NAVIGATION_SETTLE_MS)));
+    },
     getCommitCount: () => commitCount,
   };
 }

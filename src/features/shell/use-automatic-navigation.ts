@@ -1,11 +1,17 @@
 import { useNavigationContainerRef, usePathname } from 'expo-router';
-import { CommonActions } from 'expo-router/react-navigation';
+import {
+  CommonActions,
+  type NavigationState,
+  type PartialState,
+} from 'expo-router/react-navigation';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { openExternalPath } from './external-links';
 import { useServices } from '../../state/use-services';
 import { useSettings } from '../../state/use-settings';
+
+type Navigation = ReturnType<typeof useNavigationContainerRef>;
 
 interface RouteGuards {
   isOnboarded: boolean;
@@ -32,16 +38,14 @@ export function useAutomaticNavigation(): RouteGuards {
 
   useEffect(() => {
     if (!canNavigate) return;
-    if (isNightActive) navigation.dispatch(createResetAction('bedside'));
-    else if (endedNightId !== null) {
-      navigation.dispatch(createResetAction('night/[id]', { id: endedNightId }));
-    }
+    if (isNightActive) replaceScreens(navigation, 'bedside');
+    else if (endedNightId !== null) replaceScreens(navigation, 'night/[id]', { id: endedNightId });
   }, [canNavigate, isNightActive, endedNightId, navigation]);
 
   // Only the ringing screen has Stop, so it returns whenever another navigation hides it.
   useEffect(() => {
     if (canNavigate && isAlarmActive && pathname !== '/ringing') {
-      navigation.dispatch(createRevealAction('ringing'));
+      revealScreen(navigation, 'ringing');
     }
   }, [canNavigate, isAlarmActive, pathname, navigation]);
 
@@ -60,7 +64,7 @@ function useExternalRequests(): void {
       if (isAlarmIdle()) openExternalPath(path);
     });
     const unsubscribeFromShortcut = startNightShortcut.events.on('requestDuringNight', () => {
-      if (isAlarmIdle()) navigation.dispatch(createRevealAction('bedside'));
+      if (isAlarmIdle()) revealScreen(navigation, 'bedside');
     });
     return () => {
       unsubscribeFromTaps();
@@ -77,12 +81,15 @@ function useIsNavigationReady(): boolean {
   return isReady;
 }
 
-/** Leaves only the tabs and `name`. As one action, a discard prompt defers all of it or none. */
-function createResetAction(name: string, params?: object): CommonActions.Action {
-  return CommonActions.reset({ index: 1, routes: [{ name: '(tabs)' }, { name, params }] });
+/** Leaves only the tabs and `name`. It is one action, so a discard prompt defers all of it. */
+function replaceScreens(navigation: Navigation, name: string, params?: object): void {
+  // The app's stack, which starts with the tabs, is inside Expo Router's one root route.
+  const tabsRoute = navigation.getRootState().routes[0]?.state?.routes[0] ?? { name: '(tabs)' };
+  const routes = [tabsRoute, { name, params }] as PartialState<NavigationState>['routes'];
+  navigation.dispatch(CommonActions.reset({ index: 1, routes }));
 }
 
 /** Closes the screens above `name`, or opens it if it is not in the stack. */
-function createRevealAction(name: string): CommonActions.Action {
-  return CommonActions.navigate(name, undefined, { pop: true });
+function revealScreen(navigation: Navigation, name: string): void {
+  navigation.dispatch(CommonActions.navigate(name, undefined, { pop: true }));
 }
