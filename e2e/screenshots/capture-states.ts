@@ -20,8 +20,9 @@ const VARIANTS: Variant[] = [
   { directoryName: '375x667-text-200', size: small, textScale: 2, capturesWholeScroll: true },
 ];
 
-const { SCREENSHOT_DIRECTORY: outputDirectory = '', SCREENSHOT_FILTER: nameFilter = '' } =
-  process.env;
+// Set by main.ts.
+const outputDirectory = process.env.SCREENSHOT_DIRECTORY ?? 'screenshots';
+const namePattern = new RegExp(process.env.SCREENSHOT_FILTER ?? '');
 
 async function captureVariants(page: Page, stateName: string): Promise<void> {
   for (const variant of VARIANTS) {
@@ -35,7 +36,7 @@ async function captureVariants(page: Page, stateName: string): Promise<void> {
   }
 }
 
-const isSelected = ({ name }: ScreenState): boolean => new RegExp(nameFilter).test(name);
+const isSelected = ({ name }: ScreenState): boolean => namePattern.test(name);
 
 for (const sequence of STATE_CATALOG.filter((states) => states.some(isSelected))) {
   test(`captures the sequence from ${sequence[0].name}`, async ({ app, page }) => {

@@ -4,7 +4,7 @@ import { motion } from '../../src/ui/theme';
 import { openAsEstablishedUser } from '../support/established-user';
 import { observeStage, pressStartNight, saveAlarm } from '../support/night-setup';
 
-export const ALARM_STATES: StateSequence[] = [
+export const ALARM_STATES = [
   [
     {
       name: 'alarm-set',
@@ -101,4 +101,4 @@ export const ALARM_STATES: StateSequence[] = [
       arrange: (app) => app.open({ path: '/alarm' }),
     },
   ],
-];
+] satisfies StateSequence[];

@@ -10,7 +10,7 @@ import {
   pressStartNight,
 } from '../support/night-setup';
 
-export const BEDSIDE_STATES: StateSequence[] = [
+export const BEDSIDE_STATES = [
   [
     {
       name: 'bedside-stage-unknown',
@@ -85,4 +85,4 @@ export const BEDSIDE_STATES: StateSequence[] = [
       },
     },
   ],
-];
+] satisfies StateSequence[];

@@ -2,7 +2,7 @@ import type { StateSequence } from './screen-state';
 import { mapDevices, removeAllDevices } from '../support/home-setup';
 import { addLargeHome } from '../support/large-home';
 
-export const DEVICE_STATES: StateSequence[] = [
+export const DEVICE_STATES = [
   [
     {
       name: 'devices-unmapped',
@@ -71,4 +71,4 @@ export const DEVICE_STATES: StateSequence[] = [
       arrange: (app) => app.evaluate(({ phone }) => phone.home.setAccessDenied(true)),
     },
   ],
-];
+] satisfies StateSequence[];

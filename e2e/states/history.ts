@@ -3,7 +3,7 @@ import type { StateSequence } from './screen-state';
 import { loadHistory, openAsEstablishedUser } from '../support/established-user';
 import { createPastNights, importHealthSamples } from '../support/sleep-history';
 
-export const HISTORY_STATES: StateSequence[] = [
+export const HISTORY_STATES = [
   [
     {
       name: 'history-7-days',
@@ -59,4 +59,4 @@ export const HISTORY_STATES: StateSequence[] = [
     },
   ],
   ...createQueryStates('history', '/history'),
-];
+] satisfies StateSequence[];

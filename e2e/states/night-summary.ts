@@ -6,7 +6,7 @@ import { openAsEstablishedUser } from '../support/established-user';
 import { addHeartRateSample, endNight, pressStartNight } from '../support/night-setup';
 import { importHealthSamples } from '../support/sleep-history';
 
-export const NIGHT_SUMMARY_STATES: StateSequence[] = [
+export const NIGHT_SUMMARY_STATES = [
   [
     {
       name: 'night-complete',
@@ -116,4 +116,4 @@ export const NIGHT_SUMMARY_STATES: StateSequence[] = [
     },
   ],
   ...createQueryStates('night', '/night/unknown'),
-];
+] satisfies StateSequence[];

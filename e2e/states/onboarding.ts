@@ -2,7 +2,7 @@ import type { StateSequence } from './screen-state';
 import { removeAllDevices } from '../support/home-setup';
 import { addHealthHistory } from '../support/night-setup';
 
-export const ONBOARDING_STATES: StateSequence[] = [
+export const ONBOARDING_STATES = [
   [
     {
       name: 'onboarding-welcome',
@@ -56,4 +56,4 @@ export const ONBOARDING_STATES: StateSequence[] = [
       arrange: (app) => app.evaluate(({ phone }) => phone.home.setAccessDenied(true)),
     },
   ],
-];
+] satisfies StateSequence[];

@@ -1,6 +1,6 @@
 import type { StateSequence } from './screen-state';
 
-export const PAYWALL_STATES: StateSequence[] = [
+export const PAYWALL_STATES = [
   [
     {
       name: 'paywall-trial',
@@ -79,4 +79,4 @@ export const PAYWALL_STATES: StateSequence[] = [
       },
     },
   ],
-];
+] satisfies StateSequence[];

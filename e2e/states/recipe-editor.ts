@@ -3,7 +3,7 @@ import { openAsEstablishedUser } from '../support/established-user';
 import { mapDevices } from '../support/home-setup';
 import { addLargeHome, LONG_RECIPE } from '../support/large-home';
 
-export const RECIPE_EDITOR_STATES: StateSequence[] = [
+export const RECIPE_EDITOR_STATES = [
   [
     {
       name: 'editor-saved',
@@ -104,4 +104,4 @@ export const RECIPE_EDITOR_STATES: StateSequence[] = [
       },
     },
   ],
-];
+] satisfies StateSequence[];

@@ -4,7 +4,7 @@ import { mapDevices } from '../support/home-setup';
 import { addLargeHome } from '../support/large-home';
 import { addHeartRateSample, saveAlarm } from '../support/night-setup';
 
-export const RECIPE_STATES: StateSequence[] = [
+export const RECIPE_STATES = [
   [
     {
       name: 'recipes-list',
@@ -68,4 +68,4 @@ export const RECIPE_STATES: StateSequence[] = [
       arrange: (app) => mapDevices(app),
     },
   ],
-];
+] satisfies StateSequence[];

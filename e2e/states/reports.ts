@@ -3,7 +3,7 @@ import type { StateSequence } from './screen-state';
 import { openAsEstablishedUser } from '../support/established-user';
 import { createPastNights, importHealthSamples } from '../support/sleep-history';
 
-export const REPORT_STATES: StateSequence[] = [
+export const REPORT_STATES = [
   [
     {
       name: 'report-complete',
@@ -48,4 +48,4 @@ export const REPORT_STATES: StateSequence[] = [
   ],
   ...createQueryStates('report', '/report/recent'),
   ...createQueryStates('reports', '/reports'),
-];
+] satisfies StateSequence[];

@@ -1,7 +1,7 @@
 import type { StateSequence } from './screen-state';
 import { openAsEstablishedUser } from '../support/established-user';
 
-export const SETTINGS_STATES: StateSequence[] = [
+export const SETTINGS_STATES = [
   [
     {
       name: 'settings-subscribed',
@@ -52,4 +52,4 @@ export const SETTINGS_STATES: StateSequence[] = [
       arrange: (app) => app.pressButton('Health access'),
     },
   ],
-];
+] satisfies StateSequence[];

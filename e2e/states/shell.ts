@@ -1,6 +1,6 @@
 import type { StateSequence } from './screen-state';
 
-export const SHELL_STATES: StateSequence[] = [
+export const SHELL_STATES = [
   [
     {
       name: 'shell-not-found',
@@ -50,4 +50,4 @@ export const SHELL_STATES: StateSequence[] = [
       },
     },
   ],
-];
+] satisfies StateSequence[];

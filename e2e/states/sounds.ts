@@ -1,6 +1,6 @@
 import type { StateSequence } from './screen-state';
 
-export const SOUND_STATES: StateSequence[] = [
+export const SOUND_STATES = [
   [
     {
       name: 'sound-stopped',
@@ -28,4 +28,4 @@ export const SOUND_STATES: StateSequence[] = [
       },
     },
   ],
-];
+] satisfies StateSequence[];

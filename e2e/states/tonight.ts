@@ -5,7 +5,7 @@ import { saveRecipes } from '../support/home-setup';
 import { addLargeHome } from '../support/large-home';
 import { addHeartRateSample, endNight, pressStartNight, saveAlarm } from '../support/night-setup';
 
-export const TONIGHT_STATES: StateSequence[] = [
+export const TONIGHT_STATES = [
   [
     {
       name: 'tonight-ready',
@@ -109,4 +109,4 @@ export const TONIGHT_STATES: StateSequence[] = [
       arrange: (app) => app.openPath('/readiness'),
     },
   ],
-];
+] satisfies StateSequence[];
