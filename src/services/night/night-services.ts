@@ -1,6 +1,7 @@
 import type { AwaySwitch } from './away-switch';
 import type { StageTracker } from './stage-tracker';
 import type { AlarmController } from '../alarm/alarm-controller';
+import type { DeviceRegistry } from '../devices/device-registry';
 import type { NightLight } from '../devices/night-light';
 import type { HealthAccessMonitor } from '../health/health-access-monitor';
 import type { HealthSync } from '../health/health-sync';
@@ -17,6 +18,7 @@ import type { WatchLink } from '../watch/watch-link';
 export interface NightServices extends ServiceContext {
   alarmController: AlarmController;
   awaySwitch: AwaySwitch;
+  deviceRegistry: DeviceRegistry;
   healthAccess: HealthAccessMonitor;
   healthSync: HealthSync;
   nightAutomation: NightAutomation;

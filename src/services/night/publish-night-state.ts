@@ -1,4 +1,6 @@
 import { canRunRecipes } from '../../domain/automation/night-session';
+import { listActiveRecipes } from '../../domain/recipes/active-recipes';
+import { subscribeToFields } from '../subscribe-to-fields';
 import { getAutomationConditions } from './automation-conditions';
 import type { NightController } from './night-controller';
 import type { NightServices } from './night-services';
@@ -9,7 +11,7 @@ type Dependencies = NightServices & { nightController: NightController };
 /** Keeps the alarm's sunrise length and the watch's context current, from now on. */
 export function publishNightState(dependencies: Dependencies): void {
   const { alarmController, awaySwitch, healthAccess, nightController, nightLight } = dependencies;
-  const { recipeLibrary, stageTracker, subscription, tasks } = dependencies;
+  const { deviceRegistry, recipeLibrary, stageTracker, subscription, tasks } = dependencies;
   const publishChanges = (): void =>
     tasks.runInBackground('night_publish_failed', () => publishCurrentState(dependencies));
 
@@ -24,6 +26,7 @@ export function publishNightState(dependencies: Dependencies): void {
     subscription,
   ];
   for (const { store } of sources) store.subscribe(publishChanges);
+  subscribeToFields(deviceRegistry.store, ['devices'], publishChanges);
   publishChanges();
 }
 
@@ -45,11 +48,12 @@ function publishCurrentState(dependencies: Dependencies): Promise<void> {
 
 /** The recipes that can fire in the active night, or else in a night started now. */
 function listRunnableRecipes(dependencies: Dependencies): Recipe[] {
-  const { awaySwitch, nightController, recipeLibrary, subscription } = dependencies;
+  const { awaySwitch, deviceRegistry, nightController, recipeLibrary, subscription } = dependencies;
   const night = nightController.store.getState().night ?? {
     entitlement: subscription.store.getState().entitlement,
     isAway: awaySwitch.store.getState().isAway,
   };
   const { hasHealthData } = getAutomationConditions(dependencies);
-  return canRunRecipes({ night, hasHealthData }) ? recipeLibrary.listEnabledRecipes() : [];
+  if (!canRunRecipes({ night, hasHealthData })) return [];
+  return listActiveRecipes(recipeLibrary.store.getState().recipes, deviceRegistry.store.getState());
 }
