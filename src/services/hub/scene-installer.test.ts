@@ -51,6 +51,21 @@ describe('SceneInstaller', () => {
     );
   });
 
+  it("keeps a sunrise's first steps when its removal is interrupted", async () => {
+    const startSunrise = () => startHubScenario({ recipes: [SUNRISE] });
+    const listSunriseWrites = (scenario) => listScheduledWrites(scenario, 'lamp').slice(0, -1);
+    const allWrites = listSunriseWrites(await startSunrise());
+
+    await forEachCrashPoint(
+      startSunrise,
+      (scenario) => scenario.endNight(),
+      (scenario) => {
+        const remainingWrites = listSunriseWrites(scenario);
+        expect(remainingWrites).toEqual(allWrites.slice(0, remainingWrites.length));
+      },
+    );
+  });
+
   it("keeps a sunrise's steps in order when its postponement is interrupted", async () => {
     await forEachCrashPoint(
       async () => {

@@ -51,12 +51,10 @@ export class SceneInstaller {
    * the count stays within the limit and a lock in between leaves a nearly complete schedule.
    */
   async installSchedule(scenes: readonly ScheduledScene[]): PlatformResult {
-    const obsoleteKeys = [...this.installedScenes.keys()].filter(
-      (key) => !scenes.some((scene) => scene.key === key),
-    );
+    const obsoleteKeys = this.listObsoleteKeys(scenes);
     const newSceneCount = scenes.filter(({ key }) => !this.installedScenes.has(key)).length;
     // Surplus scenes go first: they belong to recipes that must not run again.
-    for (const key of obsoleteKeys.splice(newSceneCount)) {
+    for (const key of obsoleteKeys.splice(0, obsoleteKeys.length - newSceneCount)) {
       const result = await this.removeScene(key);
       if (result.isErr()) return result;
     }
@@ -68,6 +66,19 @@ export class SceneInstaller {
       if (result.isErr()) return result;
     }
     return ok();
+  }
+
+  /**
+   * Latest first, and the restore last. An interrupted removal then leaves neither a sunrise's
+   * power without its minimum level, nor a change without its restore.
+   */
+  private listObsoleteKeys(scenes: readonly ScheduledScene[]): string[] {
+    const getPriority = ({ scene }: InstalledScene): number =>
+      scene && scene.group !== 'restore' ? scene.fireAt : 0;
+    return [...this.installedScenes]
+      .filter(([key]) => !scenes.some((scene) => scene.key === key))
+      .sort(([, first], [, second]) => getPriority(second) - getPriority(first))
+      .map(([key]) => key);
   }
 
   /**
