@@ -27,6 +27,12 @@ it('accepts signals without motion', () => {
   expect(parseChangedFixture('signals', { motion: [] }).type).toBe('valid');
 });
 
+it('accepts signals that hold a heart rate of 0', () => {
+  const heartRate = [{ at: parseTime('02:00'), bpm: 0 }];
+
+  expect(parseChangedFixture('signals', { heartRate }).type).toBe('valid');
+});
+
 it('accepts an additional field', () => {
   expect(parseChangedFixture('status', { isCharging: true }).type).toBe('valid');
 });
@@ -48,7 +54,6 @@ it.each([
   ['a battery above 100%', 'status', { batteryPercent: 101 }],
   ['an unknown command', 'start-night', { command: 'reboot' }],
   ['a missing nullable field', 'stop-alarm', { dismissedTargetAt: undefined }],
-  ['a heart rate of 0', 'signals', { heartRate: [{ at: parseTime('02:00'), bpm: 0 }] }],
   ['a reading without a value', 'signals', { motion: [{ at: parseTime('02:00') }] }],
   ['a null reading', 'signals', { motion: [null] }],
   ['a future reading', 'signals', { heartRate: [{ at: parseTime('05:00'), bpm: 54 }] }],

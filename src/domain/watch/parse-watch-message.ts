@@ -31,9 +31,8 @@ const envelopeSchema = Joi.object({ id: Joi.string(), sentAt: timestampSchema })
 
 const BODY_SCHEMAS: Record<WatchMessage['type'], Joi.SchemaMap> = {
   signals: {
-    heartRate: Joi.array().items(
-      Joi.object({ at: timestampSchema, bpm: Joi.number().positive() }).optional(),
-    ),
+    // The estimator skips an implausible rate, so that it does not cost the message's others.
+    heartRate: Joi.array().items(Joi.object({ at: timestampSchema, bpm: Joi.number() }).optional()),
     motion: Joi.array().items(
       Joi.object({ at: timestampSchema, motionPeakG: Joi.number().min(0) }).optional(),
     ),
