@@ -128,6 +128,7 @@ export class AlarmController {
   }
 
   setSunriseSec(sunriseSec: number): void {
+    if (sunriseSec === this.sunriseSec) return;
     this.sunriseSec = sunriseSec;
     this.publishState();
   }

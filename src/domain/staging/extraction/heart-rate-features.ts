@@ -1,6 +1,6 @@
 import { EPOCHS_PER_MINUTE } from '../epoch';
 import { mapSeries, WINDOW_MIN, type Series } from './series';
-import { calculateQuantile, calculateRank, calculateRecentMean } from './series-statistics';
+import { calculateRank, calculateRecentMean, getQuantile, sortWindow } from './series-statistics';
 import type { Feature } from '../stage-model';
 
 /** The longest half-life is the sleeper's own baseline, which the model weighs the others against. */
@@ -37,11 +37,11 @@ export function extractDeviationFeatures(bpmDeviation: Series): Feature[] {
 
 function extractLevelFeatures(bpm: Series): Feature[] {
   const recentBpm = calculateRecentMean(bpm, 2);
-  const medianBpm = calculateQuantile(bpm, 0.5, WINDOW_MIN);
+  const medianBpm = getQuantile(sortWindow(bpm, WINDOW_MIN), 0.5);
   return [
     ['newestAboveMedian', compressDifference((bpm.values[0] ?? recentBpm) - medianBpm)],
     ['aboveMedian', compressDifference(recentBpm - medianBpm)],
-    ['aboveLow', compressDifference(recentBpm - calculateQuantile(bpm, 0.1, 60))],
+    ['aboveLow', compressDifference(recentBpm - getQuantile(sortWindow(bpm, 60), 0.1))],
     ['rank', calculateRank(bpm, recentBpm, 90)],
     ['trend.5min', compressDifference(recentBpm - calculateRecentMean(bpm, 5))],
     ['trend.30min', compressDifference(recentBpm - calculateRecentMean(bpm, 30))],
@@ -57,10 +57,11 @@ function extractChangeFeatures(bpm: Series, lagMin: number): Feature[] {
 }
 
 function extractSpreadFeatures(bpm: Series): Feature[] {
-  return SPREAD_WINDOWS_MIN.map((windowMin) => [
-    `spread.${windowMin}min`,
-    Math.log1p(calculateQuantile(bpm, 0.8, windowMin) - calculateQuantile(bpm, 0.2, windowMin)),
-  ]);
+  return SPREAD_WINDOWS_MIN.map((windowMin) => {
+    const sortedBpm = sortWindow(bpm, windowMin);
+    const spreadBpm = getQuantile(sortedBpm, 0.8) - getQuantile(sortedBpm, 0.2);
+    return [`spread.${windowMin}min`, Math.log1p(spreadBpm)];
+  });
 }
 
 /** Linear up to about 2 bpm and logarithmic beyond, so that one outlier cannot decide a stage. */

@@ -27,9 +27,12 @@ export function calculateRecentMean({ epochIndexes, values }: Series, halfLifeMi
   return length === 0 ? 0 : sum / weightSum;
 }
 
-export function calculateQuantile(series: Series, quantile: number, windowMin: number): number {
-  const sorted = new Float64Array(listValues(series, windowMin)).sort();
-  return sorted[Math.floor(quantile * (sorted.length - 1))] ?? 0;
+export function sortWindow(series: Series, windowMin: number): Float64Array {
+  return new Float64Array(listValues(series, windowMin)).sort();
+}
+
+export function getQuantile(sortedValues: Float64Array, quantile: number): number {
+  return sortedValues[Math.floor(quantile * (sortedValues.length - 1))] ?? 0;
 }
 
 /** The share of the window that is below `value`. Ties count half. */
