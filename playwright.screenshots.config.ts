@@ -7,5 +7,5 @@ export default defineConfig({
   testMatch: 'screenshots/capture-states.ts',
   timeout: 600_000,
   outputDir: 'test-results/screenshots',
-  use: { ...baseConfig.use, deviceScaleFactor: 1.5 },
+  use: { ...baseConfig.use, deviceScaleFactor: 2 },
 });

@@ -20,7 +20,8 @@ export const NIGHT_SUMMARY_STATES = [
       arrange: async ({ page }) => {
         const chart = page.getByRole('img', { name: /Your night from/ });
         await chart.scrollIntoViewIfNeeded();
-        await chart.hover();
+        // The gesture surface covers the chart.
+        await chart.hover({ force: true });
         await page.mouse.down();
       },
     },
