@@ -9,6 +9,7 @@ import type { Timestamp } from '../../domain/time/timestamp';
 import { useFormatter } from '../../state/use-formatter';
 import { useServices } from '../../state/use-services';
 import { useSettings } from '../../state/use-settings';
+import { attachUnits } from '../../ui/attach-units';
 import { FittedText } from '../../ui/FittedText';
 import { LONG_STAGE_LABELS } from '../../ui/stage-labels';
 import { Span, Text } from '../../ui/Text';
@@ -91,7 +92,7 @@ function StageLabel({ now }: { now: Timestamp }): ReactNode {
       <Span font="medium" color={bedsideColors.clock}>
         {stage}
       </Span>{' '}
-      · {source}
+      · {attachUnits(source)}
     </Text>
   );
 }
