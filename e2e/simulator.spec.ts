@@ -47,6 +47,14 @@ test('a new visitor sees a recipe dim the lamp within a minute', async ({ app, p
   expect(Date.now() - openedAt).toBeLessThan(60_000);
 });
 
+test('a night without Start appears on Tonight', async ({ app, page }) => {
+  await app.open({ hasSimulator: true });
+
+  await pressControl(page, 'Night', 'Sleep without Start');
+
+  await expect(getPhone(page).getByRole('button', { name: /Last night.*asleep/ })).toBeVisible();
+});
+
 test('the driver shows no simulator by default', async ({ app, page }) => {
   await app.open();
 

@@ -38,6 +38,21 @@ export async function playGeneratedNight(simulator: Simulator): Promise<void> {
   player.resumePlayback();
 }
 
+/** Skips to the morning after a night that only the watch recorded. */
+export async function sleepWithoutStart(simulator: Simulator): Promise<void> {
+  const { healthJournal, phone, session } = simulator;
+  if (simulator.isNightActive()) throw new Error('End the night first.');
+  await openOnboardedApp(session);
+  await phone.lockPhone();
+  await skipToBedtime(simulator);
+
+  const bedtimeAt = phone.clock.now();
+  const wakeAt = bedtimeAt + TIME_IN_BED_WITHOUT_ALARM_MS;
+  await skipTo(simulator, wakeAt + HOUR_MS);
+  healthJournal.addEntry({ night: { seed: Math.floor(bedtimeAt / HOUR_MS), bedtimeAt, wakeAt } });
+  await session.openApp();
+}
+
 /** Rejects, and changes nothing, when the file is invalid. */
 export async function playSampleFile(simulator: Simulator, file: TextFile): Promise<void> {
   const { phone, player } = simulator;

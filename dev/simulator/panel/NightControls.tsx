@@ -9,7 +9,12 @@ import { SLEEP_STAGES } from '../../../src/domain/sleep/stages';
 import { STAGE_LABELS } from '../../../src/ui/stage-labels';
 import { stageColors } from '../../../src/ui/theme';
 import exampleSamples from '../example-night.json';
-import { injectStage, playGeneratedNight, playSampleFile } from '../night/night-actions';
+import {
+  injectStage,
+  playGeneratedNight,
+  playSampleFile,
+  sleepWithoutStart,
+} from '../night/night-actions';
 import { MAX_FILE_SIZE_MB, pickSampleFile } from '../night/pick-sample-file';
 import { useSimulator } from '../use-simulator';
 
@@ -63,6 +68,7 @@ export function NightControls(): ReactNode {
               icon: Play,
               onPress: () => playGeneratedNight(simulator),
             },
+            { label: 'Sleep without Start', onPress: () => sleepWithoutStart(simulator) },
           ]}
         />
       </ControlGroup>
