@@ -84,7 +84,8 @@ const styles = StyleSheet.create({
     columnGap: spacing.xs,
   },
   labels: { flexGrow: 1, flexBasis: '60%', paddingVertical: 7 },
-  titleOnly: { flexBasis: 'auto', flexShrink: 1 },
+  // With `flexShrink`, iOS would give the only flexible child a basis of 0, and never wrap the row.
+  titleOnly: { flexBasis: 'auto', maxWidth: '100%' },
   value: { flexShrink: 1 },
   chevron: { marginLeft: -spacing.xs },
 });
