@@ -1,3 +1,4 @@
+import { failDatabaseReads, remountScreens } from './support/database-faults';
 import { expect, test } from './support/fixtures';
 import { addHealthSamples, createPastNights, importHealthSamples } from './support/sleep-history';
 import { createSleepSample } from '../dev/testing/sleep-fixtures';
@@ -5,7 +6,7 @@ import { createSleepSample } from '../dev/testing/sleep-fixtures';
 const IMPORT_BUTTON = { name: 'Import past nights from Health' };
 const NIGHT_ROW = { name: /asleep, score/ };
 
-test('acceptance check 1: a fresh install shows the empty state and a debt of 0:00', async ({
+test('a fresh install shows the empty state and a debt of 0:00 @acceptance', async ({
   app,
   page,
 }) => {
@@ -17,10 +18,7 @@ test('acceptance check 1: a fresh install shows the empty state and a debt of 0:
   await expect(page.getByRole('group', { name: /^Sleep debt/ })).toHaveText('Sleep debt0:00');
 });
 
-test('acceptance check 7: nights of 420, 480 and 360 min leave a debt of 3:00', async ({
-  app,
-  page,
-}) => {
+test('nights of 420, 480 and 360 min leave a debt of 3:00 @acceptance', async ({ app, page }) => {
   await app.open({ path: '/history' });
   await addHealthSamples(app, createPastNights(['06:00', '07:00', '05:00']));
 
@@ -117,10 +115,8 @@ test.describe('a subscriber', () => {
 
 test('recovers from a failed read with Try again', async ({ app, page }) => {
   await app.open();
-  app.allowConsoleError(/query_failed/);
-  await app.evaluate(({ services }) => {
-    services.database.read = () => Promise.reject(new Error('disk I/O error'));
-  });
+  await failDatabaseReads(app);
+  await remountScreens(app);
   await page.getByRole('tab', { name: 'History' }).click();
   await page.getByRole('heading', { name: 'Your nights didn’t load' }).waitFor();
   await app.evaluate(({ services }) => delete services.database.read);

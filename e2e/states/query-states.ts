@@ -1,5 +1,5 @@
 import type { StateSequence } from './screen-state';
-import { failDatabaseReads, stallDatabaseReads } from '../support/database-faults';
+import { failDatabaseReads, remountScreens, stallDatabaseReads } from '../support/database-faults';
 
 const QUERY_FAULTS = [
   { suffix: 'loading', expectedText: /^Loading your/, injectFault: stallDatabaseReads },
@@ -15,6 +15,7 @@ export function createQueryStates(screenName: string, path: string): StateSequen
       arrange: async (app) => {
         await app.open({ entitlement: 'active' });
         await injectFault(app);
+        if (path === '/history') await remountScreens(app);
         await app.openPath(path);
       },
     },

@@ -34,6 +34,8 @@ export function TabsLayout(): ReactNode {
             name={name}
             options={{
               title,
+              // History's first render is too slow to wait for after a tap.
+              lazy: name !== 'history',
               tabBarIcon: ({ focused }) => (
                 <Icon
                   icon={icon}
