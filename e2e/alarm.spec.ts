@@ -1,32 +1,30 @@
 import { expect, test } from './support/fixtures';
-import { createAlarm } from '../dev/testing/alarm-fixtures';
+import { saveAlarm, startNight } from './support/night-setup';
+import { addHealthSamples } from './support/sleep-history';
 import { createSleepSample } from '../dev/testing/sleep-fixtures';
 import { parseTime } from '../dev/testing/test-phone';
 
 async function openWithAlarm(app, overrides = {}) {
   await app.open({ entitlement: 'active' });
-  await app.evaluate(
-    ({ services }, alarm) => services.alarmController.saveAlarm(alarm),
-    createAlarm(overrides),
-  );
+  await saveAlarm(app, overrides);
 }
 
 function listSystemFirings(app) {
   return app.evaluate(({ phone }) => phone.alarms.firings.map(({ at }) => at));
 }
 
-test('rings at an awake sample at 06:41 for 07:00 with a 30 min window', async ({ app, page }) => {
+test('rings at an awake sample at 06:41 for 07:00 with a 30 min window @acceptance', async ({
+  app,
+  page,
+}) => {
   await app.open({ path: '/alarm', entitlement: 'active' });
   await page.getByRole('radio', { name: '30 minutes' }).click();
   await page.getByRole('button', { name: 'Save alarm' }).click();
   await expect(page.getByText('Alarm set for tomorrow at 7:00 AM')).toBeVisible();
-  await app.evaluate(({ services }) => services.nightController.startNight());
+  await startNight(app);
   await app.advanceTo(parseTime('06:41'));
 
-  await app.evaluate(
-    ({ phone }, sample) => phone.health.addSamples([sample]),
-    createSleepSample('awake', '06:40', '06:41'),
-  );
+  await addHealthSamples(app, [createSleepSample('awake', '06:40', '06:41')]);
 
   await expect(page.getByRole('heading', { name: /You were already waking up/ })).toBeVisible();
   await expect(page.getByLabel('6:41 AM').last()).toBeVisible();

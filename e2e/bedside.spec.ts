@@ -4,25 +4,16 @@ import {
   addHeartRateSample,
   holdEndNight,
   listOpenedUrls,
+  observeStage,
   pressStartNight,
   saveAlarm,
 } from './support/night-setup';
 import { createRecipe } from '../dev/testing/home-fixtures';
-import { createSleepSample } from '../dev/testing/sleep-fixtures';
 import { parseTime } from '../dev/testing/test-phone';
 
-async function startNight(app) {
+async function openBedside(app) {
   await addHeartRateSample(app);
   await pressStartNight(app);
-}
-
-async function injectDeepSample(app) {
-  await app.advanceTo(parseTime('23:30'));
-  await app.evaluate(
-    ({ phone }, sample) => phone.health.addSamples([sample]),
-    createSleepSample('deep', '23:25', '23:30'),
-  );
-  await app.advanceBy(0);
 }
 
 async function pressControl(page, name) {
@@ -56,13 +47,10 @@ test.beforeEach(async ({ app }) => {
   await saveRecipes(app, [createRecipe('deep', { 'lamp.brightness': 5 }, { transitionSec: 120 })]);
 });
 
-test('acceptance check 4: a deep sample dims the lamp to 5% within 130 s', async ({
-  app,
-  page,
-}) => {
-  await startNight(app);
+test('a deep sample dims the lamp to 5% within 130 s @acceptance', async ({ app, page }) => {
+  await openBedside(app);
 
-  await injectDeepSample(app);
+  await observeStage(app, 'deep', '23:30');
   await app.advanceBy(130_000);
 
   expect(await listWrittenValues(app)).toEqual(
@@ -75,14 +63,14 @@ test('acceptance check 4: a deep sample dims the lamp to 5% within 130 s', async
   ]);
 });
 
-test('acceptance check 5: an unplugged lamp is logged as unreachable after one retry', async ({
+test('an unplugged lamp is logged as unreachable after one retry @acceptance', async ({
   app,
   page,
 }) => {
-  await startNight(app);
+  await openBedside(app);
   await app.evaluate(({ phone }) => phone.home.setReachable('lamp', false));
 
-  await injectDeepSample(app);
+  await observeStage(app, 'deep', '23:30');
   await app.advanceBy(29_000);
   await expect(page.getByText('Deep sleep · from Health')).toBeVisible();
   await expect(page.getByText('unreachable')).toBeHidden();
@@ -95,14 +83,11 @@ test('acceptance check 5: an unplugged lamp is logged as unreachable after one r
   ]);
 });
 
-test('acceptance check 12: denied health access shows a card and fires no recipe', async ({
-  app,
-  page,
-}) => {
+test('denied health access shows a card and fires no recipe @acceptance', async ({ app, page }) => {
   await app.evaluate(({ phone }) => phone.health.setAccessDenied(true));
 
-  await startNight(app);
-  await injectDeepSample(app);
+  await openBedside(app);
+  await observeStage(app, 'deep', '23:30');
   await app.advanceBy(130_000);
 
   const card = page.getByRole('alert').filter({ hasText: 'No sleep data found' });
@@ -112,10 +97,10 @@ test('acceptance check 12: denied health access shows a card and fires no recipe
 });
 
 test.describe('during a night', () => {
-  test.beforeEach(({ app }) => startNight(app));
+  test.beforeEach(({ app }) => openBedside(app));
 
   test('shows the stage with its source and age', async ({ app, page }) => {
-    await injectDeepSample(app);
+    await observeStage(app, 'deep', '23:30');
 
     await app.advanceTo(parseTime('23:42'));
 
@@ -123,7 +108,7 @@ test.describe('during a night', () => {
   });
 
   test('shows an unknown stage 45 min after the last observation', async ({ app, page }) => {
-    await injectDeepSample(app);
+    await observeStage(app, 'deep', '23:30');
     await page.getByText('Deep sleep · from Health').waitFor();
 
     await app.advanceTo(parseTime('00:15'));
@@ -191,6 +176,16 @@ test.describe('during a night', () => {
     await page.getByRole('switch', { name: 'Night light' }).click();
 
     await expect(page.getByText('Bedside lamp didn’t respond')).toBeVisible();
+  });
+
+  test('ends the night under a thumb that moves during the hold', async ({ page }) => {
+    const { x, y } = await page.getByRole('button', { name: 'End night' }).boundingBox();
+    await page.mouse.move(x + 100, y + 30);
+
+    await page.mouse.down();
+    await page.mouse.move(x + 130, y + 30);
+
+    await expect(page).toHaveURL(/\/night\//);
   });
 
   test('ignores a short press of End night', async ({ app, page }) => {

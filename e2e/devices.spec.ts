@@ -13,7 +13,7 @@ function getSavedRole(app, deviceId) {
 
 test.beforeEach(({ app }) => app.open({ path: '/devices' }));
 
-test('acceptance check 2: one tap confirms a lightbulb’s suggested role', async ({ app, page }) => {
+test('one tap confirms a lightbulb’s suggested role @acceptance', async ({ app, page }) => {
   const row = getRow(page, 'Bedside lamp');
   await expect(row).toContainText('Suggested: light');
 

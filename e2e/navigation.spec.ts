@@ -1,20 +1,9 @@
 import { expect, test } from './support/fixtures';
+import { saveAlarm, startNight } from './support/night-setup';
 import { parseTime } from '../dev/testing/test-phone';
 
-const ALARM = {
-  targetTime: '07:00',
-  windowMin: 30,
-  weekdays: [1, 2, 3, 4, 5],
-  hapticOnly: false,
-  enabled: true,
-};
-
-function startNight(app) {
-  return app.evaluate(({ services }) => services.nightController.startNight());
-}
-
 async function sleepUntilAlarm(app) {
-  await app.evaluate(({ services }, alarm) => services.alarmController.saveAlarm(alarm), ALARM);
+  await saveAlarm(app);
   await startNight(app);
   await app.advanceTo(parseTime('07:00'));
 }

@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { endNight, startNight } from './support/night-setup';
 import { addHealthSamples, createPastNights, importHealthSamples } from './support/sleep-history';
 import { generateHealthHistory } from '../dev/generators/generate-history';
 import { createSleepSample } from '../dev/testing/sleep-fixtures';
@@ -6,16 +7,6 @@ import { parseTime, TEST_TIME_ZONE } from '../dev/testing/test-phone';
 
 const NIGHT_CHART = { name: /^Your night from/ };
 const NIGHT_ROW = { name: /asleep, score/ };
-
-async function startNight(app) {
-  await app.evaluate(({ services }) => services.nightController.startNight());
-}
-
-/** The app then opens the night's summary. */
-async function endNight(app, time) {
-  await app.advanceTo(parseTime(time));
-  await app.evaluate(({ services }) => services.nightController.endNight({ skipAlarm: false }));
-}
 
 async function openImportedNight(app, samples, rowIndex = 0) {
   await app.open({ entitlement: 'active' });
@@ -28,10 +19,7 @@ async function openImportedNight(app, samples, rowIndex = 0) {
 test.describe('a started night', () => {
   test.beforeEach(({ app }) => app.open({ entitlement: 'active', startAt: parseTime('22:28') }));
 
-  test('acceptance check 6: 480 of 512 min asleep without biometrics scores 98', async ({
-    app,
-    page,
-  }) => {
+  test('480 of 512 min asleep without biometrics scores 98 @acceptance', async ({ app, page }) => {
     await startNight(app);
     await endNight(app, '07:00');
     await expect(page.getByText('Waiting for your watch.', { exact: true })).toBeVisible();

@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { listOpenedUrls } from './support/night-setup';
 
 const PAYWALL_HEADING = { name: 'Let the room do the rest' };
 const TRIAL_BUTTON = { name: 'Try free, then $39.99 a year' };
@@ -115,7 +116,7 @@ test('opens Apple’s standard terms', async ({ app, page }) => {
 
   await page.getByRole('link', { name: 'Terms' }).click();
 
-  expect(await app.evaluate(({ phone }) => phone.system.openedUrls)).toEqual([
+  expect(await listOpenedUrls(app)).toEqual([
     'https://www.apple.com/legal/internet-services/itunes/dev/stdeula/',
   ]);
 });

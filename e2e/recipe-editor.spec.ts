@@ -6,62 +6,61 @@ import { parseTime } from '../dev/testing/test-phone';
 
 const RECIPE = createRecipe('deep', { 'lamp.brightness': 5 }, { name: 'Low light' });
 
-const clickButton = (page, name) => page.getByRole('button', { name }).click();
 const getField = (page, name) => page.getByRole('textbox', { name });
 const getBrightness = (app) =>
   app.evaluate(({ phone }) => phone.home.getDevice('lamp').state.brightness);
 
 test.beforeEach(async ({ app, page }) => {
   await openRecipes(app, [RECIPE]);
-  await clickButton(page, 'Low light');
+  await app.pressButton('Low light');
 });
 
-test('saves a changed trigger, device and temperature', async ({ page }) => {
+test('saves a changed trigger, device and temperature', async ({ app, page }) => {
   await page.getByRole('radio', { name: 'REM' }).click();
-  await clickButton(page, 'Bedside lamp');
-  await clickButton(page, 'Change device');
-  await clickButton(page, 'Thermostat');
+  await app.pressButton('Bedside lamp');
+  await app.pressButton('Change device');
+  await app.pressButton('Thermostat');
   await getField(page, 'Temperature').fill('17.5');
 
-  await clickButton(page, 'Save');
+  await app.pressButton('Save');
 
   await expect(
     page.getByRole('button', { name: 'In REM, bring the room to 17.5°.' }),
   ).toBeVisible();
 });
 
-test('saves the transition that the slider sets', async ({ page }) => {
+test('saves the transition that the slider sets', async ({ app, page }) => {
   await page.getByRole('slider', { name: 'How gradually' }).click({ position: { x: 1, y: 22 } });
 
-  await clickButton(page, 'Save');
+  await app.pressButton('Save');
 
   await expect(page.getByText('Low light · at once')).toBeVisible();
 });
 
-test('scrolls to an invalid value when saving is blocked', async ({ page }) => {
+test('scrolls to an invalid value when saving is blocked', async ({ app, page }) => {
   await page.setViewportSize({ width: 375, height: 400 });
   await getField(page, 'Brightness').fill('');
   await page.getByRole('button', { name: 'Delete recipe' }).scrollIntoViewIfNeeded();
 
-  await clickButton(page, 'Save');
+  await app.pressButton('Save');
 
   await expect(page.getByRole('heading', { name: 'Then' })).toBeInViewport();
   await expect(page.getByRole('alert')).toBeInViewport();
 });
 
-test('notes that the stage can be wrong when a light is turned on', async ({ page }) => {
-  await clickButton(page, 'Bedside lamp');
-  await clickButton(page, 'Turn on');
+test('notes that the stage can be wrong when a light is turned on', async ({ app, page }) => {
+  await app.pressButton('Bedside lamp');
+  await app.pressButton('Turn on');
 
   await expect(page.getByText('your stage is an estimate, and it can be wrong')).toBeVisible();
 });
 
-test('requires a name and an action', async ({ page }) => {
+test('requires a name and an action', async ({ app, page }) => {
   await getField(page, 'Recipe name').fill(' ');
-  await clickButton(page, 'Bedside lamp');
-  await clickButton(page, 'Remove action');
+  await app.pressButton('Bedside lamp');
+  await app.pressButton('Remove action');
 
-  await clickButton(page, 'Save');
+  await app.pressButton('Save');
 
   await expect(page.getByRole('alert')).toHaveText([
     'Give the recipe a name',
@@ -69,20 +68,20 @@ test('requires a name and an action', async ({ page }) => {
   ]);
 });
 
-test('keeps the edits when the user cancels closing', async ({ page }) => {
+test('keeps the edits when the user cancels closing', async ({ app, page }) => {
   await getField(page, 'Brightness').fill('12');
 
-  await clickButton(page, 'Close');
-  await clickButton(page, 'Keep editing');
+  await app.pressButton('Close');
+  await app.pressButton('Keep editing');
 
   await expect(getField(page, 'Brightness')).toHaveValue('12');
 });
 
-test('discards the edits after a confirmation', async ({ page }) => {
+test('discards the edits after a confirmation', async ({ app, page }) => {
   await getField(page, 'Brightness').fill('12');
 
-  await clickButton(page, 'Close');
-  await clickButton(page, 'Discard');
+  await app.pressButton('Close');
+  await app.pressButton('Discard');
 
   await expect(
     page.getByRole('button', { name: 'In deep sleep, set the lamp to 5%.' }),
@@ -94,11 +93,11 @@ test('saves the same edits after a save has failed', async ({ app, page }) => {
     app.evaluate(({ phone }, value) => void (phone.storage.isDiskFull = value), isFull);
   await getField(page, 'Brightness').fill('12');
   await setDiskFull(true);
-  await clickButton(page, 'Save');
+  await app.pressButton('Save');
   await expect(page.getByText('Your iPhone’s storage is full.')).toBeVisible();
 
   await setDiskFull(false);
-  await clickButton(page, /^Save$/);
+  await app.pressButton(/^Save$/);
 
   await expect(
     page.getByRole('button', { name: 'In deep sleep, set the lamp to 12%.' }),
@@ -115,15 +114,15 @@ test('keeps the edits while the subscription is lapsed', async ({ app, page }) =
   await expect(getField(page, 'Brightness')).toHaveValue('12');
 });
 
-test('deletes the recipe after a confirmation', async ({ page }) => {
-  await clickButton(page, 'Delete recipe');
-  await clickButton(page.getByRole('alertdialog'), 'Delete');
+test('deletes the recipe after a confirmation', async ({ app, page }) => {
+  await app.pressButton('Delete recipe');
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Delete' }).click();
 
   await expect(page.getByRole('heading', { name: 'No recipes yet' })).toBeVisible();
 });
 
 test('tries the recipe on the lamp and then restores it', async ({ app, page }) => {
-  await clickButton(page, 'Try it now');
+  await app.pressButton('Try it now');
 
   await app.advanceBy(10_000);
   await expect(page.getByText('Bedside lamp followed the recipe')).toBeVisible();
@@ -133,12 +132,12 @@ test('tries the recipe on the lamp and then restores it', async ({ app, page }) 
   expect(await getBrightness(app)).toBe(30);
 });
 
-test('restores the lamp when the editor closes during a preview', async ({ app, page }) => {
-  await clickButton(page, 'Try it now');
+test('restores the lamp when the editor closes during a preview', async ({ app }) => {
+  await app.pressButton('Try it now');
   await app.advanceBy(4000);
   expect(await getBrightness(app)).toBeLessThan(30);
 
-  await clickButton(page, 'Close');
+  await app.pressButton('Close');
 
   await expect.poll(() => getBrightness(app)).toBe(30);
 });

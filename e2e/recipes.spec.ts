@@ -5,31 +5,29 @@ import { createRecipe } from '../dev/testing/home-fixtures';
 const BREEZE = createRecipe('deep', { 'fan.fanSpeed': 40 }, { name: 'Deep breeze' });
 const HUB_SWITCH = { name: 'Home hub backup' };
 
-const clickButton = (page, name) => page.getByRole('button', { name }).click();
-
-test('acceptance check 3: a brightness of 120 blocks saving', async ({ app, page }) => {
+test('a brightness of 120 blocks saving @acceptance', async ({ app, page }) => {
   await openRecipes(app);
-  await clickButton(page, 'New recipe');
+  await app.pressButton('New recipe');
   await page.getByRole('textbox', { name: 'Recipe name' }).fill('Too bright');
-  await clickButton(page, 'Add action');
-  await clickButton(page, 'Bedside lamp');
+  await app.pressButton('Add action');
+  await app.pressButton('Bedside lamp');
 
   await page.getByRole('textbox', { name: 'Brightness' }).fill('120');
-  await clickButton(page, 'Save');
+  await app.pressButton('Save');
 
   await expect(page.getByRole('alert')).toHaveText('Brightness must be 0–100');
   expect(await listSavedRecipes(app)).toEqual([]);
 });
 
-test('acceptance check 11: "+" opens the paywall, then the editor after a purchase', async ({
+test('"+" opens the paywall, then the editor after a purchase @acceptance', async ({
   app,
   page,
 }) => {
   await app.open({ path: '/recipes' });
 
-  await clickButton(page, 'New recipe');
+  await app.pressButton('New recipe');
   await expect(page.getByRole('heading', { name: 'Let the room do the rest' })).toBeVisible();
-  await clickButton(page, 'Try free');
+  await app.pressButton('Try free');
 
   await expect(page.getByRole('textbox', { name: 'Recipe name' })).toBeVisible();
 });
@@ -37,7 +35,7 @@ test('acceptance check 11: "+" opens the paywall, then the editor after a purcha
 test('leads to Devices when nothing is mapped', async ({ app, page }) => {
   await app.open({ path: '/recipes', entitlement: 'active' });
 
-  await clickButton(page, 'Go to Devices');
+  await app.pressButton('Go to Devices');
 
   await expect(page).toHaveURL('/devices');
 });
@@ -45,8 +43,8 @@ test('leads to Devices when nothing is mapped', async ({ app, page }) => {
 test('replaces a starter’s tile with its sentence once it is saved', async ({ app, page }) => {
   await openRecipes(app);
 
-  await clickButton(page, 'Add Drift off');
-  await clickButton(page, 'Save');
+  await app.pressButton('Add Drift off');
+  await app.pressButton('Save');
 
   await expect(
     page.getByRole('button', { name: 'When I fall asleep, fade the lamp off.' }),
@@ -56,7 +54,7 @@ test('replaces a starter’s tile with its sentence once it is saved', async ({ 
 
 test('saves one recipe for a double tap', async ({ app, page }) => {
   await openRecipes(app);
-  await clickButton(page, 'Add Drift off');
+  await app.pressButton('Add Drift off');
 
   await page.getByRole('button', { name: 'Save' }).dblclick();
 

@@ -4,7 +4,7 @@ import { parseTime } from '../dev/testing/test-phone';
 
 const FIVE_NIGHTS = createPastNights(['06:00', '07:00', '05:00', '06:30', '07:10']);
 
-test('acceptance check 10: a report needs more than 2 nights, and has 3 recommendations with 5', async ({
+test('a report needs more than 2 nights, and has 3 recommendations with 5 @acceptance', async ({
   app,
   page,
 }) => {

@@ -1,6 +1,5 @@
 import { expect, test } from './support/fixtures';
-
-const MINUTE_MS = 60_000;
+import { MINUTE_MS } from '../src/domain/time/duration';
 
 function readPlayingLoop(app) {
   return app.evaluate(({ phone }) => phone.audio.getPlayingLoop());
@@ -12,7 +11,10 @@ function readFadeGain(app) {
 
 test.beforeEach(({ app }) => app.open({ path: '/sound' }));
 
-test('a 15 min timer starts to fade rain at 14:00 and stops it at 15:00', async ({ app, page }) => {
+test('a 15 min timer starts to fade rain at 14:00 and stops it at 15:00 @acceptance', async ({
+  app,
+  page,
+}) => {
   await page.getByRole('button', { name: 'Play rain' }).click();
   await page.getByRole('radio', { name: '15 minutes' }).click();
   await expect(page.getByText(/stops at 10:27\sPM/)).toBeVisible();

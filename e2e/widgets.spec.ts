@@ -1,4 +1,6 @@
 import { expect, test } from './support/fixtures';
+import { startNight } from './support/night-setup';
+import { addHealthSamples } from './support/sleep-history';
 import { createSleepSample } from '../dev/testing/sleep-fixtures';
 import { parseTime } from '../dev/testing/test-phone';
 
@@ -24,7 +26,7 @@ test('opens the bedside screen when the intent launches the app', async ({ app, 
 
 test('returns to the bedside screen for the intent during a night', async ({ app, page }) => {
   await app.open();
-  await app.evaluate(({ services }) => services.nightController.startNight());
+  await startNight(app);
   await expect(page).toHaveURL('/bedside');
   await app.openPath('/sound');
   await expect(page).toHaveURL('/sound');
@@ -67,7 +69,7 @@ test('opens the new night from "Your night is ready"', async ({ app, page }) => 
   await app.advanceTo(parseTime('07:00'));
   await app.evaluate(({ phone }) => phone.lockPhone());
   const sample = createSleepSample('core', '23:00', '06:24');
-  await app.evaluate(({ phone }, value) => phone.health.addSamples([value]), sample);
+  await addHealthSamples(app, [sample]);
 
   await app.evaluate(async ({ phone }) => {
     phone.notifier.tapLatestDelivery();
@@ -86,7 +88,7 @@ test('opens History for the last night when there is none', async ({ app, page }
 
 test('opens the bedside screen for the last night while it is active', async ({ app, page }) => {
   await app.open();
-  await app.evaluate(({ services }) => services.nightController.startNight());
+  await startNight(app);
   await expect(page).toHaveURL('/bedside');
   await app.openPath('/sound');
   await expect(page).toHaveURL('/sound');

@@ -1,8 +1,10 @@
 import type { AppDriver } from './app-driver';
+import { addHealthSamples } from './sleep-history';
 import { generateHealthHistory } from '../../dev/generators/generate-history';
+import { createAlarm } from '../../dev/testing/alarm-fixtures';
 import { createBiometricSample, createSleepSample } from '../../dev/testing/sleep-fixtures';
 import { parseTime, TEST_TIME_ZONE } from '../../dev/testing/test-phone';
-import { type Alarm, DEFAULT_ALARM } from '../../src/domain/alarm/alarm';
+import type { Alarm } from '../../src/domain/alarm/alarm';
 import type { SleepStage } from '../../src/domain/sleep/stages';
 import { MINUTE_MS } from '../../src/domain/time/duration';
 
@@ -12,7 +14,7 @@ const HOLD_MS = 2000;
 /** Ends the health access state `no_data` without creating a night. */
 export async function addHeartRateSample(app: AppDriver): Promise<void> {
   const sample = createBiometricSample('heartRate', '21:00', 62);
-  await app.evaluate(({ phone }, value) => phone.health.addSamples([value]), sample);
+  await addHealthSamples(app, [sample]);
   await app.advanceBy(0);
 }
 
@@ -23,13 +25,17 @@ export async function addHealthHistory(app: AppDriver, nightCount: number): Prom
     lastWakeDate: '2027-01-10',
     timeZone: TEST_TIME_ZONE,
   });
-  await app.evaluate(({ phone }, values) => phone.health.addSamples(values), samples);
+  await addHealthSamples(app, samples);
 }
 
 /** Saves an enabled alarm, by default from 06:30 to 07:00 on every day. */
 export async function saveAlarm(app: AppDriver, overrides: Partial<Alarm> = {}): Promise<void> {
-  const alarm = { ...DEFAULT_ALARM, enabled: true, ...overrides };
+  const alarm = createAlarm(overrides);
   await app.evaluate(({ services }, value) => services.alarmController.saveAlarm(value), alarm);
+}
+
+export async function startNight(app: AppDriver): Promise<void> {
+  await app.evaluate(({ services }) => services.nightController.startNight());
 }
 
 export async function pressStartNight({ page }: AppDriver): Promise<void> {
@@ -46,7 +52,7 @@ export async function observeStage(app: AppDriver, stage: SleepStage, time: stri
   const endAt = parseTime(time);
   const sample = { ...createSleepSample(stage, time, time), startAt: endAt - 5 * MINUTE_MS };
   await app.advanceTo(endAt);
-  await app.evaluate(({ phone }, value) => phone.health.addSamples([value]), sample);
+  await addHealthSamples(app, [sample]);
   await app.advanceBy(0);
 }
 
