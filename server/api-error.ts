@@ -13,7 +13,7 @@ const STATUS_CODES = {
   app_store_unavailable: 503,
 } as const;
 
-export type ApiErrorCode = keyof typeof STATUS_CODES;
+type ApiErrorCode = keyof typeof STATUS_CODES;
 
 /** The codes for errors that Fastify and its plugins raise. */
 const FRAMEWORK_CODES: readonly ApiErrorCode[] = [

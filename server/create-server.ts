@@ -11,10 +11,10 @@ import type { ServerConfig } from './config';
 import { addEntitlementRoute } from './entitlement-route';
 import { SECOND_MS } from '../src/domain/time/duration';
 
-export const BODY_LIMIT_BYTES = 64 * 1024;
+const BODY_LIMIT_BYTES = 64 * 1024;
 const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
 
-export interface LogStream {
+interface LogStream {
   write(line: string): void;
 }
 

@@ -18,7 +18,7 @@ import { DAY_MS } from '../../src/domain/time/duration';
 import type { Timestamp } from '../../src/domain/time/timestamp';
 
 export const FAKE_BUNDLE_ID = 'com.example.sleephome';
-export const ORIGINAL_TRANSACTION_ID = 2_000_000_000_000_001;
+const ORIGINAL_TRANSACTION_ID = 2_000_000_000_000_001;
 export const GRACE_PERIOD_MS = 6 * DAY_MS;
 
 export interface FakeTransaction extends JWSTransactionDecodedPayload {

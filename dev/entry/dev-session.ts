@@ -19,7 +19,7 @@ import { loadHistory } from '../simulator/load-history';
 const DATABASE_FILE_NAME = 'sleep-home-dev.db';
 const EVENING_TIME = { hour: 22, minute: 12 };
 
-export interface DevSessionOptions {
+interface DevSessionOptions {
   /** Defaults to this evening. */
   startAt?: Timestamp;
   /** Virtual milliseconds per real millisecond. At 0, only timers that are already due fire. */

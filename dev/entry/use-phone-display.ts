@@ -11,7 +11,7 @@ const IPHONE_SE = { maxHeight: 736, insets: { top: 20, bottom: 0, left: 0, right
 const IPHONE_PRO_MAX = { minWidth: 440, insets: { top: 62, bottom: 34, left: 0, right: 0 } };
 const IPHONE_INSETS = { top: 59, bottom: 34, left: 0, right: 0 };
 
-export interface PhoneDisplay {
+interface PhoneDisplay {
   /** The window has room for a phone frame and a side panel. Otherwise the display fills it. */
   isFramed: boolean;
   /** The side panel has room for two columns. */

@@ -4,7 +4,7 @@ import type { AppLifecycle } from '../../src/platform/app-lifecycle';
 import type { Unsubscribe } from '../../src/platform/platform-result';
 
 /** JavaScript runs in `foreground` and `background`. */
-export type ProcessState = 'foreground' | 'background' | 'suspended' | 'terminated';
+type ProcessState = 'foreground' | 'background' | 'suspended' | 'terminated';
 
 /**
  * One launch of the app. Every call from the app to a fake, and every callback into the app,

@@ -12,7 +12,7 @@ import type { PlatformError, PlatformResult } from '../../src/platform/platform-
 
 const SCENE_KEY_PATTERN = /^[a-z0-9]+$/i;
 
-export interface InstalledScene extends HubScene {
+interface InstalledScene extends HubScene {
   homeId: string;
   cancelTrigger: CancelTimer;
 }

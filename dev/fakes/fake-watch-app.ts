@@ -17,7 +17,7 @@ import {
 const MAX_NIGHT_LENGTH_MS = 16 * HOUR_MS;
 
 /** `active` is on screen. `dead` is a watch with an empty battery. */
-export type WatchAppState = 'not_running' | 'active' | 'background' | 'dead';
+type WatchAppState = 'not_running' | 'active' | 'background' | 'dead';
 
 type MessageBody<Message = WatchMessage> = Message extends WatchMessage
   ? Omit<Message, 'version' | 'id' | 'sentAt'>

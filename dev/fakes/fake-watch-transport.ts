@@ -5,9 +5,9 @@ import type { WatchContext } from '../../src/domain/watch/watch-context';
 import type { WatchMessage } from '../../src/domain/watch/watch-message';
 import type { Random } from '../generators/random';
 
-export type WatchPayload = WatchMessage | { type: 'context' } | { type: 'ringRequest' };
+type WatchPayload = WatchMessage | { type: 'context' } | { type: 'ringRequest' };
 
-export interface WatchFaults {
+interface WatchFaults {
   random: Random;
   lossProbability: number;
   duplicateProbability: number;

@@ -19,7 +19,7 @@ import type { TimeZone } from '../../src/domain/time/local-time';
 import type { Platform } from '../../src/platform/platform';
 import type { SqlConnection } from '../../src/platform/sql-connection';
 
-export interface SimulatedPhoneOptions extends VirtualClockOptions {
+interface SimulatedPhoneOptions extends VirtualClockOptions {
   sqlConnection: SqlConnection;
   createId: () => string;
 }

@@ -4,7 +4,7 @@ import { getZonedDate } from '../../src/domain/time/local-time';
 import type { SimulatedPhone } from '../fakes/simulated-phone';
 import { planHistory } from '../generators/generate-history';
 
-export const HEALTH_NIGHT_COUNT = 21;
+const HEALTH_NIGHT_COUNT = 21;
 const EVENING_BRIGHTNESS_PERCENT = 80;
 
 /** The evening of somebody who has worn a watch to bed, and has just installed the app. */

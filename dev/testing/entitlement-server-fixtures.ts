@@ -9,7 +9,7 @@ import { generateCertificateChain } from '../app-store/certificate-chain';
 import { FakeAppStore } from '../app-store/fake-app-store';
 import { FakeAppStoreApi } from '../app-store/fake-app-store-api';
 
-export interface TestResponse {
+interface TestResponse {
   status: number;
   body: unknown;
 }

@@ -12,7 +12,7 @@ import { createServiceContext, type ServiceContext } from '../../src/services/se
 import type { NewHealthSample } from '../fakes/fake-health-store';
 import type { SimulatedPhone } from '../fakes/simulated-phone';
 
-export interface HistoryServices extends ServiceContext {
+interface HistoryServices extends ServiceContext {
   healthAccess: HealthAccessMonitor;
   healthSync: HealthSync;
   nightRecorder: NightRecorder;

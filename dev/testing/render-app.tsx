@@ -18,7 +18,7 @@ const NAVIGATION_SETTLE_MS = 100;
 // By default a query's result renders from a timer, which can fire after `act` has returned.
 notifyManager.setScheduler(queueMicrotask);
 
-export interface RenderedApp {
+interface RenderedApp {
   phone: SimulatedPhone;
   services: Services;
   /** Runs `action`, and waits until the services are idle and React has rendered. */

@@ -45,7 +45,7 @@ export function createContextContent(
   return { night: null, alarm: null, recipeCount: 0, nightLight: 'unavailable', ...overrides };
 }
 
-export interface TestWatchLink {
+interface TestWatchLink {
   phone: SimulatedPhone;
   context: ServiceContext;
   watchLink: WatchLink;

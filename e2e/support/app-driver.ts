@@ -16,7 +16,7 @@ const DEFAULT_START_AT = Date.parse('2027-01-10T22:12:00-05:00');
 const LAUNCH_TIMEOUT_MS = 100_000;
 const ANIMATION_SETTLE_MS = 600;
 
-export interface OpenOptions {
+interface OpenOptions {
   path?: string;
   isOnboarded?: boolean;
   entitlement?: Entitlement;

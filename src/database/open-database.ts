@@ -5,7 +5,7 @@ import type { SqlConnection } from '../platform/sql-connection';
 import bundledMigrations from './migrations/bundle.json';
 
 /** The statements of one schema version. */
-export type Migration = readonly string[];
+type Migration = readonly string[];
 
 /**
  * Applies the pending migrations, each in its own transaction. SQLite's `user_version` holds the

@@ -8,7 +8,7 @@ import { startServices } from './start-services';
 import { StorageError } from '../database/storage-error';
 import type { Platform } from '../platform/platform';
 
-export type RuntimeState =
+type RuntimeState =
   | { status: 'loading' }
   | { status: 'failed'; isDiskFull: boolean }
   | { status: 'ready'; services: Services };

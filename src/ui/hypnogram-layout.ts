@@ -10,7 +10,7 @@ export const HYPNOGRAM_METRICS = {
 
 export type HypnogramVariant = keyof typeof HYPNOGRAM_METRICS;
 
-export interface HypnogramLayout {
+interface HypnogramLayout {
   bars: { stage: RecordedStage; x: number; y: number; width: number }[];
   connectors: { x: number; y: number; width: number; height: number }[];
 }

@@ -8,7 +8,7 @@ const TAB_BAR_INSET_OVERLAP = 10;
 
 export const HasTabBarContext = createContext(false);
 
-export interface ScreenInsets {
+interface ScreenInsets {
   /** Where the toolbar starts. */
   top: number;
   /** Clears the home indicator, and the tab bar on a tab. */

@@ -7,13 +7,13 @@ export const LOOP_DURATION_SEC = LOOP_FRAME_COUNT / SAMPLE_RATE_HZ;
 export type Signal = Float32Array;
 export type StereoSignal = readonly [left: Signal, right: Signal];
 
-export interface Layer {
+interface Layer {
   signal: StereoSignal;
   /** The layer's RMS level in the mix. */
   levelDb: number;
 }
 
-export interface Placement {
+interface Placement {
   startSec: number;
   gainDb: number;
   /** From -1 (left) to 1 (right). */

@@ -14,7 +14,7 @@ import {
 /** Shares no factor with the 10 epochs between sparse readings, so examples cover every age. */
 const EPOCH_STRIDE = 11;
 
-export type ExamplesByInput = Record<InputType, TrainingExample[]>;
+type ExamplesByInput = Record<InputType, TrainingExample[]>;
 
 export function createExamplesByInput(night: LabeledNight): ExamplesByInput {
   return mapInputTypes((inputType) =>

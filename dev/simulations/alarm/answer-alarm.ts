@@ -1,7 +1,7 @@
 import type { Random } from '../../generators/random';
 import type { TestApp } from '../../testing/test-app';
 
-export type Answer = 'stop' | 'snooze';
+type Answer = 'stop' | 'snooze';
 
 /** Returns the Stop and Snooze buttons of each output that is ringing. */
 export function listRingingControls(app: TestApp): Record<Answer, () => unknown>[] {

@@ -5,7 +5,7 @@ import type { TestApp } from '../../testing/test-app';
 
 const MAX_FAULT_COUNT = 6;
 
-export interface Fault {
+interface Fault {
   at: Timestamp;
   applyFault: () => unknown;
 }

@@ -5,7 +5,7 @@ import type { ErrorReporter } from '../../platform/error-reporter';
 
 const FATAL_SEND_TIMEOUT_MS = 2 * SECOND_MS;
 
-export interface MonitoringOptions {
+interface MonitoringOptions {
   /** A `post_client_item` token. Without one, nothing is sent. */
   accessToken: string | undefined;
   appVersion: string;

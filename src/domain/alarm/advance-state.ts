@@ -14,7 +14,7 @@ import type { Timestamp } from '../time/timestamp';
 /** A stored time that is further ahead than this means that the phone's clock was set back. */
 const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
 
-export interface AlarmEnvironment {
+interface AlarmEnvironment {
   responses: readonly AlarmResponse[];
   isSystemAlerting: boolean;
   /** Whether iOS holds a system alarm or notification, which rings without the app. */

@@ -14,7 +14,7 @@ import type { Timestamp } from '../time/timestamp';
 /** A week, and a day for a daylight-saving change. */
 const SEARCH_LENGTH_MS = 8 * DAY_MS;
 
-export interface AlarmTarget {
+interface AlarmTarget {
   at: Timestamp;
   weekday: Weekday;
 }

@@ -37,7 +37,7 @@ const DATE_TIME_STYLES = {
   hour: { hour: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
-export type DateStyle = keyof typeof DATE_STYLES;
+type DateStyle = keyof typeof DATE_STYLES;
 type DateTimeStyle = keyof typeof DATE_TIME_STYLES;
 
 const REFERENCE_SUNDAY: LocalDate = '2023-01-01';

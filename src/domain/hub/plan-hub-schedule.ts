@@ -10,7 +10,7 @@ import type { Timestamp } from '../time/timestamp';
 
 export const APP_SCENE_LIMIT = 20;
 
-export interface HubScheduleInput extends RecipeSceneInput {
+interface HubScheduleInput extends RecipeSceneInput {
   nightStartAt: Timestamp;
   restorePoints: readonly RestorePoint[];
   /** The current schedule's scenes that have not fired yet. */

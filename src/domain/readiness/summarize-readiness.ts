@@ -5,7 +5,7 @@ import { capitalizeText } from '../format/text-format';
 
 const SUMMARY_SUBJECTS: readonly ReadinessSubject[] = ['watchBattery', 'alarm', 'devices'];
 
-export interface ReadinessSummary {
+interface ReadinessSummary {
   hasProblem: boolean;
   /** `Ready. Watch 82%, alarm set, 3 devices online.`, or the worst problem. */
   text: string;

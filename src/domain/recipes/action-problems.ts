@@ -4,7 +4,7 @@ import type { Device, DeviceCatalog } from '../devices/device';
 import { findDevice } from '../devices/device-roles';
 import { findLevelControl } from '../devices/device-state';
 
-export interface InvalidAction {
+interface InvalidAction {
   action: RecipeAction;
   problem: ActionProblem;
   /** For the user: "Floor lamp was removed from Home". */

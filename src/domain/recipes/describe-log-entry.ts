@@ -29,7 +29,7 @@ const REASON_PHRASES: Record<ActionReason, string | null> = {
   hub: 'left to your home hub',
 };
 
-export interface LogEntryDescription {
+interface LogEntryDescription {
   /** `Ceiling fan eased to 40%` */
   title: string;
   /** A lowercase phrase, such as `tried twice`. `null` for an action that succeeded. */

@@ -20,12 +20,12 @@ const LEAD_TIME_MS = 30 * MINUTE_MS;
 /** iOS keeps 64 pending notifications, and the alarm may need some of them. */
 const WAKE_DATE_COUNT = 15;
 
-export interface BedtimeReminder {
+interface BedtimeReminder {
   at: Timestamp;
   message: string;
 }
 
-export interface BedtimeInput extends Pick<AlarmStatus, 'alarm' | 'nextWindow'> {
+interface BedtimeInput extends Pick<AlarmStatus, 'alarm' | 'nextWindow'> {
   activeNight: ActiveNight | null;
   completeNights: readonly Night[];
   goalMin: number;

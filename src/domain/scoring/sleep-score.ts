@@ -18,7 +18,7 @@ export const SCORE_WEIGHTS: Record<ScorePartName, number> = {
 export const RESTLESS_EFFICIENCY_PERCENT = 85;
 
 /** Percent of staged sleep. */
-export interface StageShares {
+interface StageShares {
   deep: number;
   rem: number;
   core: number;
@@ -28,7 +28,7 @@ const TARGET_SHARES: StageShares = { deep: 20, rem: 22, core: 58 };
 const HEART_RATE_PENALTY_PER_PERCENT = 5;
 const HRV_PENALTY_PER_PERCENT = 2;
 
-export interface NightScore {
+interface NightScore {
   score: number;
   scoreParts: ScoreParts;
   wristTempDelta: number | null;

@@ -18,7 +18,7 @@ export interface StageObservation {
   stageStartAt: Timestamp;
 }
 
-export interface HealthObservation {
+interface HealthObservation {
   observation: StageObservation;
   /** The watch writes a whole night after waking. That delivery must not drive devices. */
   isMorningBatch: boolean;

@@ -8,7 +8,7 @@ import { getDurationMs, getSpan, hasOverlap, padInterval } from '../time/interva
 import type { Interval, Timestamp } from '../time/timestamp';
 
 /** Everything that is stored about one stretch of time. */
-export interface SleepRecords {
+interface SleepRecords {
   samples: readonly Omit<SleepSample, 'id'>[];
   periods: readonly TrackingPeriod[];
   storedNights: readonly Night[];

@@ -19,7 +19,7 @@ export interface StageEstimate extends StageDecision {
   stageStartAt: Timestamp;
 }
 
-export interface EstimationInput {
+interface EstimationInput {
   signals: NightSignals;
   models: StageModels;
   previous: StageEstimate | null;

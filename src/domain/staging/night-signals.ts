@@ -17,7 +17,7 @@ export interface SignalReadings {
   motion: readonly MotionReading[];
 }
 
-export interface EpochSignals {
+interface EpochSignals {
   newestAt: Timestamp;
   /** Sorted by time. */
   heartRate: HeartRateReading[];

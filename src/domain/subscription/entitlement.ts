@@ -12,7 +12,7 @@ export interface EntitlementGrant {
 export type PaidFeature =
   'recipes' | 'smartAlarm' | 'history' | 'scoreBreakdown' | 'weeklyReports' | 'widgets';
 
-export type FreeFeature = 'devices' | 'sounds' | 'lastNight' | 'sleepDebt' | 'dataExport';
+type FreeFeature = 'devices' | 'sounds' | 'lastNight' | 'sleepDebt' | 'dataExport';
 
 const FREE_FEATURES: ReadonlySet<PaidFeature | FreeFeature> = new Set<FreeFeature>([
   'devices',

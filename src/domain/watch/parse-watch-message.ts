@@ -3,7 +3,7 @@ import Joi from 'joi';
 import { WATCH_COMMANDS, WATCH_PROTOCOL_VERSION, type WatchMessage } from './watch-message';
 import { MINUTE_MS } from '../time/duration';
 
-export type ParsedWatchMessage =
+type ParsedWatchMessage =
   | { type: 'valid'; message: WatchMessage }
   /** From a newer watch app: the two apps are not updated at the same moment. */
   | { type: 'unsupported' }

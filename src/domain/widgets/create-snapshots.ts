@@ -16,7 +16,7 @@ export interface SnapshotInput extends SleepTimelineInput, WakeWindowTimelineInp
   now: Timestamp;
 }
 
-export interface WidgetSnapshots {
+interface WidgetSnapshots {
   current: WidgetSnapshot;
   /** For when the health store has a night that the app has not read yet. */
   stale: WidgetSnapshot;

@@ -1,6 +1,6 @@
 import { type Device, type DeviceRole, MAPPED_ROLES } from '../../domain/devices/device';
 
-export interface RoleCount {
+interface RoleCount {
   role: DeviceRole;
   count: number;
 }

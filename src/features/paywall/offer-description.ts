@@ -8,7 +8,7 @@ import type { Timestamp } from '../../domain/time/timestamp';
 /** The App Store can charge up to this long before a period ends. */
 const CANCELLATION_NOTICE_MS = DAY_MS;
 
-export interface TimelineStep {
+interface TimelineStep {
   type: 'unlock' | 'cancel' | 'charge';
   title: string;
   detail: string;

@@ -22,7 +22,7 @@ interface WakeSummaryInput {
   nightStartAt: Timestamp | null;
 }
 
-export interface WakeSummary {
+interface WakeSummary {
   label: string;
   value: string;
   sentence: string;

@@ -28,10 +28,7 @@ export type AlarmReconcilerDependencies = AlarmRingerDependencies &
   SystemAlarmSyncDependencies &
   Pick<ServiceContext, 'tasks'>;
 
-export type AlarmChange = (
-  state: AlarmState,
-  context: AlarmContext,
-) => AlarmState | Promise<AlarmState>;
+type AlarmChange = (state: AlarmState, context: AlarmContext) => AlarmState | Promise<AlarmState>;
 
 interface ReconcilerOwner {
   storage: AlarmStorage;

@@ -15,7 +15,7 @@ import {
 import type { HealthSync } from '../health/health-sync';
 import type { ServiceContext } from '../service-context';
 
-export interface HistoryImportState {
+interface HistoryImportState {
   /** `paused` means that the phone is locked. It and `failed` resume at the next foreground. */
   status: 'idle' | 'importing' | 'paused' | 'failed' | 'finished';
   /** 0 to 1. */

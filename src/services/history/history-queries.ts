@@ -31,7 +31,7 @@ const NIGHT_PAGE_SIZE = 30;
 const LAST_NIGHT_SEARCH_COUNT = 10;
 const WRIST_TEMPERATURE_DAY_COUNT = 14;
 
-export interface NightPage {
+interface NightPage {
   /** Newest first, in every state but `active`. */
   nights: Night[];
   nextCursor: NightCursor | null;

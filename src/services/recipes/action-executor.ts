@@ -32,7 +32,7 @@ interface LoggedTask extends DeviceTask {
   entries: ActionLogEntry[];
 }
 
-export interface RunningTask extends LoggedTask {
+interface RunningTask extends LoggedTask {
   ramp: RunningRamp;
 }
 

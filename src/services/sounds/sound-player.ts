@@ -23,7 +23,7 @@ const VOLUME_SAVE_DELAY_MS = 500;
 /** `interrupted` resumes by itself. `paused` waits for the sleeper. */
 export type SoundStatus = 'loading' | 'playing' | 'interrupted' | 'paused' | 'stopped' | 'failed';
 
-export interface SoundPlayerState {
+interface SoundPlayerState {
   session: SoundSession;
   status: SoundStatus;
   /** The deadline of the running sleep timer. */

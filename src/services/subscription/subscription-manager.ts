@@ -16,7 +16,7 @@ export const RENEWAL_TIMEOUT_MS = 15 * SECOND_MS;
 
 export type StoreOperation = 'purchase' | 'restore';
 
-export interface SubscriptionState extends Subscription {
+interface SubscriptionState extends Subscription {
   /** The App Store operation in progress. */
   operation: StoreOperation | null;
   /** What a purchase still waits for: somebody's approval, or the server's confirmation. */

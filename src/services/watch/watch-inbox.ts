@@ -5,7 +5,7 @@ import type { ServiceContext } from '../service-context';
 /** A night with a locked phone leaves about 1,000 entries. The screen renders between pages. */
 const PAGE_SIZE = 50;
 
-export interface InboxContents {
+interface InboxContents {
   /** Every entry that was read, those without a usable message included. */
   entryIds: string[];
   /** The valid messages, in the order in which they were sent. */

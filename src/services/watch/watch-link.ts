@@ -32,7 +32,7 @@ import type { ServiceContext } from '../service-context';
 
 const RETENTION_MS = 14 * DAY_MS;
 
-export interface WatchLinkState {
+interface WatchLinkState {
   connection: WatchConnection;
   batteryPercent: number | null;
   /** When the watch sent its latest status, or `null` if it has sent none. */

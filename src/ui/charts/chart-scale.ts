@@ -6,7 +6,7 @@ export interface Point {
 
 export type Scale = (value: number) => number;
 
-export interface ValueAxis {
+interface ValueAxis {
   min: number;
   max: number;
   ticks: number[];

@@ -6,7 +6,7 @@ import { mixLayers, type StereoSignal } from '../signal';
 /** Hearing is most sensitive at the crickets' pitch, so they need little energy. */
 const CRICKETS_LEVEL_DB = -13;
 
-export interface ForestLayers {
+interface ForestLayers {
   wind: StereoSignal;
   crickets: StereoSignal;
 }

@@ -13,7 +13,7 @@ export interface TrainingExample {
   stage: SleepStage;
 }
 
-export interface ExampleSelection {
+interface ExampleSelection {
   inputType: InputType;
   /** Neighboring epochs are nearly identical, so only one in this many becomes an example. */
   epochStride: number;
