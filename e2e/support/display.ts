@@ -29,8 +29,9 @@ export async function runOnDisplay<Result>(
 ): Promise<Result> {
   // Some font sizes depend on the viewport, and scaling fixes them.
   await resizeViewport(page, size);
+  if (textScale === 1) return callback();
   const restoreText = await page.evaluateHandle(installTextScale, textScale);
-  if (textScale !== 1) await waitForLayout(page);
+  await waitForLayout(page);
   const result = await callback();
   await restoreText.evaluate((restore) => restore());
   return result;
