@@ -71,6 +71,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
-  labels: { flexGrow: 1, maxWidth: '100%' },
+  labels: { flexGrow: 1, flexShrink: 1, maxWidth: '100%' },
   hypnogram: { width: 100 },
 });
