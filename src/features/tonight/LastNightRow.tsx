@@ -25,7 +25,9 @@ export function LastNightRow({ now }: { now: Timestamp }): ReactNode {
     return (
       <Touchable onPress={() => refetch()} style={styles.row}>
         <ScoreRing score={null} size="small" />
-        <RowLabels label="Last night couldn’t be loaded" value="Try again" />
+        <View style={styles.body}>
+          <RowLabels label="Last night couldn’t be loaded" value="Try again" />
+        </View>
       </Touchable>
     );
   }
@@ -33,7 +35,9 @@ export function LastNightRow({ now }: { now: Timestamp }): ReactNode {
     return (
       <View accessible style={styles.row}>
         <ScoreRing score={null} size="small" />
-        <RowLabels label="Your first night" value="Your score arrives in the morning" />
+        <View style={styles.body}>
+          <RowLabels label="Your first night" value="Your score arrives in the morning" />
+        </View>
       </View>
     );
   }
@@ -71,6 +75,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
-  labels: { flexGrow: 1, flexShrink: 1, maxWidth: '100%' },
+  labels: { flexGrow: 1, maxWidth: '100%' },
   hypnogram: { width: 100 },
 });
