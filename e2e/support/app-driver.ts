@@ -115,11 +115,6 @@ export class AppDriver {
     );
   }
 
-  async saveScreenshot(path: string): Promise<void> {
-    await this.waitForAnimations();
-    await this.page.screenshot({ path });
-  }
-
   /** Declares a console error that the test provokes, such as a reported error code. */
   allowConsoleError(pattern: RegExp): void {
     this.allowedErrorPatterns.push(pattern);

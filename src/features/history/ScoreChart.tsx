@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
-import { DAYS_PER_WEEK } from '../../domain/time/duration';
 import { SCORE_AXIS_WIDTH, SCORE_PLOT_BOTTOM, type ScoreChartLayout } from './score-chart-layout';
+import { DAYS_PER_WEEK } from '../../domain/time/duration';
 import { ChartFrame } from '../../ui/charts/ChartFrame';
 import { ChartLabel } from '../../ui/charts/ChartLabel';
 import { GridLine } from '../../ui/charts/GridLine';

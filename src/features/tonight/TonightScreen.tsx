@@ -45,7 +45,6 @@ export function TonightScreen(): ReactNode {
         <AccessNotice
           {...accessNotice}
           consequence="Recipes can’t run without it."
-
           style={styles.notice}
         />
       )}
