@@ -1,7 +1,7 @@
-import { openSqlJsConnection } from '../../dev/fakes/sql-js-connection';
-import { createDefaultSettings } from '../domain/settings/settings';
 import { openDatabase } from './open-database';
 import { findSettings, saveSettings } from './repositories/settings-repository';
+import { openSqlJsConnection } from '../../dev/fakes/sql-js-connection';
+import { createDefaultSettings } from '../domain/settings/settings';
 
 const SETTINGS = createDefaultSettings(0, 'C');
 

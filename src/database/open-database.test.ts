@@ -1,5 +1,5 @@
-import { openSqlJsConnection } from '../../dev/fakes/sql-js-connection';
 import { openDatabase } from './open-database';
+import { openSqlJsConnection } from '../../dev/fakes/sql-js-connection';
 
 const CREATE_NOTES = ['create table notes (body text)', "insert into notes values ('first')"];
 const ADD_NOTE = ["insert into notes values ('second')"];

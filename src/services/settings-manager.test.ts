@@ -1,5 +1,5 @@
-import { createTestPhone } from '../../dev/testing/test-phone';
 import { createServiceContext } from './service-context';
+import { createTestPhone } from '../../dev/testing/test-phone';
 
 async function loadSettingsManager(phone) {
   return (await createServiceContext(phone.launchProcess())).settings;

@@ -1,5 +1,5 @@
-import { createTestPhone, parseTime } from '../../dev/testing/test-phone';
 import { TaskRunner } from './task-runner';
+import { createTestPhone, parseTime } from '../../dev/testing/test-phone';
 
 async function createRunner() {
   const phone = await createTestPhone();

@@ -1,7 +1,7 @@
 import { INITIAL_TEMPERATURE, RECIPES } from './bedroom';
 import { listRecipes } from '../../../src/database/repositories/recipe-repository';
-import { actionLogTable } from '../../../src/database/schema/recipes';
 import { nightsTable } from '../../../src/database/schema/nights';
+import { actionLogTable } from '../../../src/database/schema/recipes';
 import { calculateSum } from '../../../src/domain/math/statistics';
 import type { ActionLogEntry } from '../../../src/domain/recipes/action-log';
 import type { RecipeInput } from '../../../src/domain/recipes/recipe';

@@ -1,4 +1,3 @@
-import { createTimeZone } from '../../../dev/fakes/time-zone';
 import {
   addDays,
   countDaysBetween,
@@ -7,6 +6,7 @@ import {
   getWeekday,
   resolveLocalTime,
 } from './local-time';
+import { createTimeZone } from '../../../dev/fakes/time-zone';
 
 const NEW_YORK = createTimeZone('America/New_York');
 

@@ -1,6 +1,6 @@
 import { COLUMN_COUNT, createStageBars } from './stage-bars';
-import { parseTime } from '../../../dev/testing/test-phone';
 import { createSegment } from '../../../dev/testing/sleep-fixtures';
+import { parseTime } from '../../../dev/testing/test-phone';
 import { SLEEP_STAGES } from '../sleep/stages';
 
 const INTERVAL = { startAt: parseTime('22:00'), endAt: parseTime('08:00') };
