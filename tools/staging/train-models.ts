@@ -33,7 +33,7 @@ export function trainModels(nights: readonly ExamplesByInput[]): Record<InputTyp
     if (!examples[0]) {
       throw new DatasetError(`No scored epoch has the signals of the ${inputType} model.`);
     }
-    return runToCompletion(trainStageModel(examples, Object.keys(examples[0].features)));
+    return runToCompletion(trainStageModel(examples, [...examples[0].features.keys()]));
   });
 }
 

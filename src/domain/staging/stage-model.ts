@@ -2,7 +2,7 @@ import { SLEEP_STAGES, type SleepStage } from '../sleep/stages';
 
 export type Feature = [name: string, value: number];
 
-export type Features = Record<string, number>;
+export type Features = ReadonlyMap<string, number>;
 
 export type StageValues = Record<SleepStage, number>;
 
@@ -23,7 +23,7 @@ export function createStageValues(
 export function calculateLogits(model: StageModel, features: Features): StageValues {
   const logits = { ...model.intercepts };
   for (const [name, weights] of Object.entries(model.weights)) {
-    const value = features[name] ?? 0;
+    const value = features.get(name) ?? 0;
     for (const stage of SLEEP_STAGES) logits[stage] += weights[stage] * value;
   }
   return logits;

@@ -28,7 +28,7 @@ describe('extractFeatures', () => {
     const epoch = extractFromReadings(readings);
 
     expect(epoch.inputType).toBe(inputType);
-    expect(Object.keys(epoch.features)).toEqual(Object.keys(SHIPPED_MODELS[inputType].weights));
+    expect([...epoch.features.keys()]).toEqual(Object.keys(SHIPPED_MODELS[inputType].weights));
   });
 
   it.each([
@@ -61,7 +61,7 @@ describe('extractFeatures', () => {
 
     fc.assert(
       fc.property(readings, (value) =>
-        Object.values(extractFromReadings(value, 9)?.features ?? {}).every(Number.isFinite),
+        [...(extractFromReadings(value, 9)?.features.values() ?? [])].every(Number.isFinite),
       ),
       { seed: 1, numRuns: 300 },
     );

@@ -46,7 +46,7 @@ export function extractFeatures(signals: NightSignals, epochIndex: number): Epoc
   const stillBpm = bpm && peakG && removeMovement(bpm, signals);
   // With dense heart rate, a second filter costs a third more time and gains no accuracy.
   const despikedBpm = isDense && stillBpm ? null : bpm && removeSpikes(bpm);
-  const features = Object.fromEntries([
+  const features = new Map([
     ...extractTimeFeatures((epochIndex + 1) / EPOCHS_PER_MINUTE),
     ...Object.entries({ bpm, despikedBpm, stillBpm }).flatMap(([name, series]) =>
       series ? extractHeartRateFeatures(name, series, isDense) : [],

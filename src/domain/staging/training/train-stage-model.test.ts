@@ -3,12 +3,15 @@ import { calculateLogits, calculateSoftmax } from '../stage-model';
 import { trainStageModel } from './train-stage-model';
 
 function createExamples(stage, count, features) {
-  return Array.from({ length: count }, () => ({ stage, features }));
+  return Array.from({ length: count }, () => ({
+    stage,
+    features: new Map(Object.entries(features)),
+  }));
 }
 
 function trainAndPredict(examples, features) {
   const model = runToCompletion(trainStageModel(examples, Object.keys(features)));
-  return calculateSoftmax(calculateLogits(model, features));
+  return calculateSoftmax(calculateLogits(model, new Map(Object.entries(features))));
 }
 
 describe('trainStageModel', () => {

@@ -50,14 +50,14 @@ export function* trainStageModel(
 }
 
 function calculateScale(examples: readonly TrainingExample[], name: string): FeatureScale {
-  const values = examples.map(({ features }) => features[name] ?? 0);
+  const values = examples.map(({ features }) => features.get(name) ?? 0);
   const deviation = Math.max(calculateStandardDeviation(values), MIN_FEATURE_DEVIATION);
   return { name, mean: calculateMean(values) ?? 0, deviation };
 }
 
 function createRow({ features, stage }: TrainingExample, scales: readonly FeatureScale[]): Row {
   const values = scales.map(
-    ({ name, mean, deviation }) => ((features[name] ?? 0) - mean) / deviation,
+    ({ name, mean, deviation }) => ((features.get(name) ?? 0) - mean) / deviation,
   );
   return { values: new Float64Array([...values, 1]), stageIndex: SLEEP_STAGES.indexOf(stage) };
 }
