@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
 import { parseTime } from '../dev/testing/test-phone';
@@ -45,6 +45,18 @@ test('a new visitor sees a recipe dim the lamp within a minute', async ({ app, p
   await expect(lamp).toHaveText('Off');
   await expect(page.getByTestId('lamp-glow')).toHaveAttribute('opacity', '0');
   expect(Date.now() - openedAt).toBeLessThan(60_000);
+});
+
+test('a press before the app has launched plays the night once it has', async ({ page }) => {
+  const sqliteRequest = new Promise<Route>((resolve) =>
+    page.context().route(/sqlite.*\.wasm/, resolve),
+  );
+  await page.goto('/');
+
+  await page.getByRole('button', { name: 'Set up and play a night' }).click();
+  await (await sqliteRequest).continue();
+
+  await expect(getPhone(page).getByRole('button', { name: 'End night' })).toBeVisible();
 });
 
 test('a night without Start appears on Tonight', async ({ app, page }) => {

@@ -93,8 +93,9 @@ export class DevSession {
   }
 
   /** Brings the app to the foreground from any state, as a tap on its icon does. */
-  openApp(): Promise<void> {
-    return this.isTerminated() ? this.relaunchApp() : this.phone.unlockPhone();
+  async openApp(): Promise<void> {
+    await (this.isTerminated() ? this.relaunchApp() : this.phone.unlockPhone());
+    await this.waitForLaunch();
   }
 
   /** Terminates the app's process and launches a new one. The phone keeps its state. */
@@ -115,5 +116,16 @@ export class DevSession {
 
   openPath(path: string): void {
     router.navigate(path);
+  }
+
+  /** The panel is on screen, and can be pressed, while the database is still opening. */
+  private async waitForLaunch(): Promise<void> {
+    const { store } = this.store.getState().runtime;
+    if (store.getState().status !== 'loading') return;
+    await new Promise<void>((resolve) => {
+      store.subscribe(({ status }) => {
+        if (status !== 'loading') resolve();
+      });
+    });
   }
 }
